@@ -1,0 +1,4 @@
+export type Unsubscribe = () => void;
+
+/** `undetermined` means that the system prompt may still appear. */
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';

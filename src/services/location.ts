@@ -1,0 +1,17 @@
+import type { Coordinates } from '../utils/coordinates';
+import type { PermissionStatus, Unsubscribe } from './common';
+
+export interface DevicePosition extends Coordinates {
+  accuracyM: number;
+  /** ISO 8601 instant of the GPS fix. */
+  locatedAt: string;
+}
+
+export interface LocationService {
+  checkPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Resolves with a recent fix, and rejects when none arrives before the adapter's timeout. */
+  getCurrentPosition(): Promise<DevicePosition>;
+  /** Reports the first fix and then each movement. Requires a granted permission. */
+  watchPosition(onPosition: (position: DevicePosition) => void): Unsubscribe;
+}

@@ -1,0 +1,11 @@
+const currencyFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+
+/** Formats as "$82.50" or "$60.00". */
+export function formatCents(amountCents: number): string {
+  return currencyFormat.format(amountCents / 100);
+}
+
+/** Formats as "$82.50" or "$60". */
+export function formatCompactCents(amountCents: number): string {
+  return formatCents(amountCents).replace(/\.00$/, '');
+}
