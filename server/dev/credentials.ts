@@ -1,0 +1,1 @@
+export const DEV_PARTNER_API_KEY = 'development-partner-key';

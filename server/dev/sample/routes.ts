@@ -1,0 +1,3 @@
+import { createRouter } from '../../src/http/router.js';
+
+export const sampleImageRouter = createRouter();

@@ -1,0 +1,26 @@
+import { requestId } from 'hono/request-id';
+
+import { createApiRouter } from './api.js';
+import type { Dependencies } from './dependencies.js';
+import { createRouter, type Router } from './http/router.js';
+import { handleError, handleNotFound } from './middleware/errorHandler.js';
+import type { Realtime } from './realtime/realtime.js';
+
+/** `entryPointRouter` holds an entry point's own middleware and routes, which precede the API's. */
+export function createApp(
+  dependencies: Dependencies,
+  realtime: Realtime,
+  entryPointRouter: Router = createRouter(),
+): Router {
+  const app = createRouter();
+  app.use(requestId(), (c, next) => {
+    c.set('dependencies', dependencies);
+    c.set('realtime', realtime);
+    return next();
+  });
+  app.route('/', entryPointRouter);
+  app.route('/', createApiRouter());
+  app.notFound(handleNotFound);
+  app.onError(handleError);
+  return app;
+}

@@ -1,0 +1,9 @@
+export const REQUIRED_EXTENSIONS = [
+  'postgis',
+  'pgrouting',
+  'pg_trgm',
+  'cube',
+  'intarray',
+  'btree_gist',
+  'fuzzystrmatch',
+];

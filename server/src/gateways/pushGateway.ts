@@ -1,0 +1,3 @@
+export interface PushGateway {
+  send(userId: string, message: { title: string; body: string }): Promise<void>;
+}

@@ -1,0 +1,55 @@
+import { z } from '@hono/zod-openapi';
+
+/** PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate. */
+function isStorableText(text: string): boolean {
+  return text.isWellFormed() && !text.includes('\0');
+}
+
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+/** Trimmed text whose length is counted in code points. */
+export function createTextSchema({ min = 1, max }: { min?: number; max: number }): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(isStorableText, 'must not contain NUL or a lone surrogate')
+    .refine((text) => {
+      const codePointCount = countCodePoints(text);
+      return codePointCount >= min && codePointCount <= max;
+    }, `must have between ${min} and ${max} code points`)
+    .openapi({ minLength: min, maxLength: max });
+}
+
+/** Lowercased, so that it compares equal to the value that PostgreSQL returns. */
+export const uuidSchema = z.guid().toLowerCase().openapi({ format: 'uuid' });
+
+export const uuidParamsSchema = z.object({ id: uuidSchema });
+
+/** An instant in a response. `c.json` serializes a `Date` to it. */
+export const instantSchema = z.iso.datetime();
+
+/** An instant in a request, with any UTC offset, parsed to a `Date`. */
+export const instantInputSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .refine(
+    (instant) => instant.getUTCFullYear() >= 1900 && instant.getUTCFullYear() <= 9999,
+    'year must be between 1900 and 9999',
+  );
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const tierSchema = z.int().min(1).max(3);
+
+/** A number in a query string or path. Unlike `z.coerce`, it does not read blank text as 0. */
+export function createNumericParamSchema(schema: z.ZodNumber): z.ZodType<number> {
+  return z.preprocess(
+    (value) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
+    schema,
+  );
+}
+
+export const latitudeParamSchema = createNumericParamSchema(latitudeSchema);
+export const longitudeParamSchema = createNumericParamSchema(longitudeSchema);

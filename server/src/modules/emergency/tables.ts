@@ -1,0 +1,1 @@
+export type EmergencyTables = Record<never, never>;

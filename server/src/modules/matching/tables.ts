@@ -1,0 +1,1 @@
+export type MatchingTables = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { Job } from '../../worker.js';
+
+export const tripJobs: Job[] = [];
