@@ -1,1 +1,10 @@
-export type RatingTables = Record<never, never>;
+export interface RatingRow {
+  tripId: string;
+  stars: number;
+  comment: string | null;
+  createdAt: Date;
+}
+
+export interface RatingTables {
+  ratings: RatingRow;
+}

@@ -1,1 +1,60 @@
-export type TripTables = Record<never, never>;
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+
+import type { CancelReason, TripStatus } from './status.js';
+
+export interface TripTable {
+  id: Generated<string>;
+  clientId: string;
+  userId: string;
+  version: Generated<number>;
+  status: TripStatus;
+
+  placeId: number;
+  placeLat: number;
+  placeLon: number;
+  activity: string;
+  groupSize: number;
+  scheduledFor: Date | null;
+  referralCode: string | null;
+  /** The owner of `referralCode` when the trip was created. */
+  referralGuideId: string | null;
+  requestedGuideId: string | null;
+  acceptHigherTier: Generated<boolean>;
+  /** Set exactly when `acceptHigherTier` is true. */
+  maxRateCents: number | null;
+  notes: string | null;
+
+  matchingExpiresAt: Date | null;
+  /** The offers made since matching last started. */
+  offerCount: Generated<number>;
+  /** Null while no offer is pending. */
+  offerExpiresAt: Date | null;
+  /** `offerCount` plus the eligible guides who have had no offer yet. */
+  eligibleGuideCount: Generated<number>;
+  /** When the worker next processes the trip. Null in a status without a deadline. */
+  nextDeadlineAt: Date | null;
+
+  guideId: string | null;
+  /** The guide's rate on acceptance. */
+  hourlyRateCents: number | null;
+  hasGuideWithdrawn: Generated<boolean>;
+  fareCents: number | null;
+  cancelFeeCents: number | null;
+  cancelReason: CancelReason | null;
+
+  createdAt: Date;
+  /** `scheduledFor`, or `createdAt` for a Now trip. */
+  plannedStartAt: GeneratedAlways<Date>;
+  acceptedAt: Date | null;
+  departedAt: Date | null;
+  arrivedAt: Date | null;
+  startedAt: Date | null;
+  endedAt: Date | null;
+  cancelledAt: Date | null;
+}
+
+export type TripRow = Selectable<TripTable>;
+
+export interface TripTables {
+  trips: TripTable;
+}
