@@ -1,0 +1,44 @@
+/** What spreadsheets and GIS exports write in place of an absent value. */
+const NULL_MARKERS = new Set([
+  '',
+  '-',
+  'N/A',
+  'n/a',
+  '#N/A',
+  'NA',
+  'NaN',
+  'NULL',
+  'null',
+  '<Null>',
+]);
+
+/** Composes accents, drops zero-width characters and collapses whitespace and control characters. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\ufeff\p{Surrogate}]/gu, '')
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .trim();
+}
+
+/** Makes "Water Access", "water-access" and "WATER_ACCESS" equal. */
+export function normalizeKey(text: string): string {
+  return normalizeText(text)
+    .toLowerCase()
+    .replace(/(?<=.)[ _-]+/g, '_');
+}
+
+/** Normalizes text, and returns null for an absent value, blank text or an empty array. */
+export function normalizeValue(value: unknown): unknown {
+  if (typeof value === 'string') {
+    const text = normalizeText(value);
+    return NULL_MARKERS.has(text) ? null : text;
+  }
+  return Array.isArray(value) && value.length === 0 ? null : (value ?? null);
+}
+
+/** Quotes a value for a message, truncated to 80 characters. */
+export function formatValue(value: unknown): string {
+  const json = JSON.stringify(value ?? null);
+  return json.length > 80 ? `${json.slice(0, 80)}…` : json;
+}

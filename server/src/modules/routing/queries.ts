@@ -1,0 +1,164 @@
+import type { LineString } from 'geojson';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Database } from '../../db/database.js';
+import type { Coordinates } from './distance.js';
+import { createBoundingBoxSql, createPointSql } from './geometrySql.js';
+
+const SNAP_CANDIDATE_COUNT = 16;
+/** Roads of every class are loaded first within this distance of either end of a route. */
+const LOCAL_ROAD_RADIUS_M = 5000;
+// Stored vertices and edges have positive IDs.
+const ORIGIN_VERTEX_ID = -1;
+const DESTINATION_VERTEX_ID = -2;
+const FIRST_PARTIAL_EDGE_ID = -10;
+
+/** A point on an edge, `distanceM` from the position that was snapped to it. */
+export interface SnapPoint extends Coordinates {
+  edgeId: number;
+  startVertexId: number;
+  endVertexId: number;
+  fraction: number;
+  distanceM: number;
+}
+
+export interface SnapPoints {
+  origin: SnapPoint;
+  destination: SnapPoint;
+}
+
+export interface SearchLimits {
+  marginM: number;
+  maxEdgeCount: number;
+}
+
+export interface RoadPath {
+  geometry: LineString;
+  distanceM: number;
+  driveSeconds: number;
+}
+
+/** Finds the nearest points of two connected edges, which passes over an isolated parking loop. */
+export async function findSnapPoints(
+  db: Database,
+  from: Coordinates,
+  to: Coordinates,
+  maxDistanceM: number,
+): Promise<SnapPoints | undefined> {
+  const { rows } = await sql<SnapPoints>`
+    WITH origins AS MATERIALIZED (${createSnapCandidatesSql(from, maxDistanceM)}),
+      destinations AS MATERIALIZED (${createSnapCandidatesSql(to, maxDistanceM)})
+    SELECT origins.snap_point AS origin, destinations.snap_point AS destination
+    FROM origins JOIN destinations USING (component_id)
+    ORDER BY origins.distance_m + destinations.distance_m
+    LIMIT 1
+  `.execute(db);
+  return rows[0];
+}
+
+function createSnapCandidatesSql(position: Coordinates, maxDistanceM: number): RawBuilder<unknown> {
+  const point = createPointSql(position);
+  return sql`
+    SELECT component_id, distance_m, json_build_object(
+      'edgeId', id, 'startVertexId', start_vertex_id, 'endVertexId', end_vertex_id,
+      'fraction', round(ST_LineLocatePoint(geometry, closest_point)::numeric, 9),
+      'lat', ST_Y(closest_point), 'lon', ST_X(closest_point), 'distanceM', distance_m
+    ) AS snap_point
+    FROM (
+      SELECT * FROM road_edges
+      WHERE geometry && ${createBoundingBoxSql(point, maxDistanceM)}
+      ORDER BY geometry <-> ${point}
+      LIMIT ${SNAP_CANDIDATE_COUNT}
+    ) AS nearby_edges,
+      find_closest_point(geometry, ${point}) AS closest_point,
+      ST_Distance(closest_point::geography, ${point}::geography) AS distance_m
+    WHERE distance_m <= ${maxDistanceM}
+  `;
+}
+
+/** Finds the quickest path between the snap points among the edges that `limits` admits. */
+export async function findRoadPath(
+  db: Database,
+  snapPoints: SnapPoints,
+  limits: SearchLimits,
+): Promise<RoadPath | undefined> {
+  const partialEdges = createPartialEdgesSql(snapPoints);
+  const graphQuery = createGraphSql(snapPoints, limits).compile(db).sql;
+  const { rows } = await sql<RoadPath>`
+    WITH path AS (
+      SELECT sum(cost) AS drive_seconds, ST_MakeLine(
+        CASE node WHEN start_vertex_id THEN geometry ELSE ST_Reverse(geometry) END ORDER BY seq
+      ) AS line
+      FROM pgr_dijkstra(${graphQuery}, ${ORIGIN_VERTEX_ID}::bigint, ${DESTINATION_VERTEX_ID}::bigint)
+      CROSS JOIN LATERAL (
+        SELECT start_vertex_id, geometry FROM road_edges WHERE id = edge
+        UNION ALL
+        SELECT start_vertex_id, geometry FROM (${partialEdges}) AS partial_edges WHERE id = edge
+        LIMIT 1
+      ) AS path_edge
+    )
+    SELECT ST_AsGeoJSON(ST_Simplify(line, 0.00001, true), 6)::json AS geometry,
+      ST_Length(line::geography) AS distance_m, drive_seconds
+    FROM path
+    WHERE line IS NOT NULL
+  `.execute(db);
+  return rows[0];
+}
+
+/** Selects edges in order of importance, so that `maxEdgeCount` drops distant minor roads first. */
+function createGraphSql(
+  snapPoints: SnapPoints,
+  { marginM, maxEdgeCount }: SearchLimits,
+): RawBuilder<unknown> {
+  const origin = createPointSql(snapPoints.origin);
+  const destination = createPointSql(snapPoints.destination);
+  const isNearOrigin = sql`geometry && ${createBoundingBoxSql(origin, LOCAL_ROAD_RADIUS_M)}`;
+  const isNearDestination = sql`geometry && ${createBoundingBoxSql(destination, LOCAL_ROAD_RADIUS_M)}`;
+  const searchBox = createBoundingBoxSql(sql`ST_MakeLine(${origin}, ${destination})`, marginM);
+  const isElsewhere = sql`geometry && ${searchBox} AND NOT (${isNearOrigin} OR ${isNearDestination})`;
+
+  const edgeSets = [
+    sql`(${createPartialEdgesSql(snapPoints)}) AS partial_edges`,
+    sql`road_edges WHERE ${isNearOrigin} OR ${isNearDestination}`,
+    sql`road_edges WHERE ${isElsewhere} AND road_class IN ('highway', 'primary')`,
+    sql`road_edges WHERE ${isElsewhere} AND road_class = 'secondary'`,
+    sql`road_edges WHERE ${isElsewhere} AND road_class IN ('local', 'track')`,
+  ];
+  const selects = edgeSets.map(
+    (edgeSet) => sql`
+      SELECT id, start_vertex_id AS source, end_vertex_id AS target, drive_seconds AS cost,
+        CASE WHEN is_one_way THEN -1 ELSE drive_seconds END AS reverse_cost
+      FROM ${edgeSet}
+    `,
+  );
+  return sql`${sql.join(selects, sql` UNION ALL `)} LIMIT ${sql.lit(maxEdgeCount)}`;
+}
+
+/** Splits the snapped edges at the snap points, which become vertices for this one search. */
+function createPartialEdgesSql(snapPoints: SnapPoints): RawBuilder<unknown> {
+  const origin = { ...snapPoints.origin, vertexId: ORIGIN_VERTEX_ID };
+  const destination = { ...snapPoints.destination, vertexId: DESTINATION_VERTEX_ID };
+  const parts = [origin, destination].flatMap((point) => [
+    [point.edgeId, point.startVertexId, point.vertexId, 0, point.fraction],
+    [point.edgeId, point.vertexId, point.endVertexId, point.fraction, 1],
+  ]);
+  if (origin.edgeId === destination.edgeId) {
+    const [first, second] =
+      origin.fraction <= destination.fraction ? [origin, destination] : [destination, origin];
+    parts.push([first.edgeId, first.vertexId, second.vertexId, first.fraction, second.fraction]);
+  }
+  const partRows = parts.map((part, index) => {
+    const literals = [FIRST_PARTIAL_EDGE_ID - index, ...part].map((value) => sql.lit(value));
+    return sql`(${sql.join(literals)})`;
+  });
+  return sql`
+    SELECT parts.id::bigint, parts.start_vertex_id::bigint, parts.end_vertex_id::bigint,
+      -- An empty part is two-way, so that a snap point at a junction reaches all of its roads.
+      is_one_way AND start_fraction < end_fraction AS is_one_way,
+      drive_seconds * (end_fraction - start_fraction) AS drive_seconds,
+      ST_LineSubstring(geometry, start_fraction, end_fraction) AS geometry
+    FROM (VALUES ${sql.join(partRows)})
+      AS parts (id, edge_id, start_vertex_id, end_vertex_id, start_fraction, end_fraction)
+    JOIN road_edges ON road_edges.id = edge_id
+  `;
+}
