@@ -1,3 +1,6 @@
+import type { TripNotification } from '../modules/notifications/schemas.js';
+
+/** Delivers a notification to a user's phones, also while the app is suspended. */
 export interface PushGateway {
-  send(userId: string, message: { title: string; body: string }): Promise<void>;
+  send(userId: string, notification: TripNotification): Promise<void>;
 }

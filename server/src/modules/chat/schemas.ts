@@ -1,0 +1,43 @@
+import { z } from '@hono/zod-openapi';
+
+import { createCursorSchema, createListSchema } from '../../http/pagination.js';
+import {
+  createNumericParamSchema,
+  createTextSchema,
+  instantSchema,
+  uuidSchema,
+} from '../../http/schemas.js';
+import { SENDER_ROLES } from './tables.js';
+
+const MAX_BODY_CODE_POINTS = 1000;
+
+const sequenceSchema = z.int32().min(0);
+
+export const messageInputSchema = z
+  .object({ clientId: uuidSchema, body: createTextSchema({ max: MAX_BODY_CODE_POINTS }) })
+  .openapi('MessageInput');
+
+export type MessageInput = z.infer<typeof messageInputSchema>;
+
+export const messageSchema = z
+  .object({
+    id: uuidSchema,
+    tripId: uuidSchema,
+    sequence: sequenceSchema.describe("Counts the trip's messages from 1, without gaps."),
+    senderRole: z.enum(SENDER_ROLES),
+    clientId: uuidSchema,
+    body: z.string(),
+    sentAt: instantSchema,
+  })
+  .openapi('Message');
+
+export const messageListSchema = createListSchema(messageSchema).openapi('MessageList');
+
+export const messageListQuerySchema = z.object({
+  afterSequence: createNumericParamSchema(sequenceSchema)
+    .optional()
+    .describe('Omits the messages up to this sequence, which the caller already has.'),
+  cursor: createCursorSchema(sequenceSchema).optional(),
+});
+
+export type MessageListQuery = z.infer<typeof messageListQuerySchema>;

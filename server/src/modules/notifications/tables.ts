@@ -1,0 +1,9 @@
+/** Every instance receives each event. The one that inserts this row sends the push. */
+interface PushClaimTable {
+  tripId: string;
+  notificationId: string;
+}
+
+export interface NotificationTables {
+  pushClaims: PushClaimTable;
+}

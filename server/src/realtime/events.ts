@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../db/database.js';
+import {
+  type NotificationReason,
+  selectNotificationReason,
+} from '../modules/notifications/reasons.js';
+import type { GuideLocation } from '../modules/tracking/schemas.js';
+import type { TripRow } from '../modules/trips/tables.js';
+
+export const EVENT_CHANNEL = 'trailhail_events';
+
+interface TripParticipants {
+  tripId: string;
+  userId: string;
+  guideId: string | null;
+}
+
+export interface TripEvent extends TripParticipants {
+  type: 'trip';
+  version: number;
+  notificationReason: NotificationReason | null;
+}
+
+export interface ChatEvent extends TripParticipants {
+  type: 'message';
+  messageId: string;
+}
+
+export interface AlertEvent {
+  type: 'alert_created' | 'alert_updated';
+  alertId: string;
+  userId: string | null;
+}
+
+/** A NOTIFY payload is limited to 8,000 bytes, so an event names a row that can be larger. */
+export type RealtimeEvent =
+  | TripEvent
+  | ChatEvent
+  | AlertEvent
+  | { type: 'location'; tripId: string; userId: string; guideLocation: GuideLocation }
+  | { type: 'offer'; tripId: string; offer: { tripId: string } }
+  | { type: 'token_revocation'; userId: string };
+
+/** Sends `events` to every instance when the transaction of `db` commits, and never otherwise. */
+export async function publishEvents(db: Database, events: RealtimeEvent[]): Promise<void> {
+  await sql`
+    SELECT count(pg_notify(${EVENT_CHANNEL}, payload))
+    FROM json_array_elements_text(${JSON.stringify(events)}) AS payload
+  `.execute(db);
+}
+
+/** `previousTrip` is null for a new trip. */
+export function publishTripUpdate(
+  db: Database,
+  previousTrip: TripRow | null,
+  trip: TripRow,
+): Promise<void> {
+  const { id: tripId, userId, guideId, version } = trip;
+  const notificationReason = previousTrip && selectNotificationReason(previousTrip, trip);
+  return publishEvents(db, [
+    { type: 'trip', tripId, userId, guideId, version, notificationReason },
+  ]);
+}
+
+export function publishOffer(db: Database, offer: { tripId: string }): Promise<void> {
+  return publishEvents(db, [{ type: 'offer', tripId: offer.tripId, offer }]);
+}
+
+/** Makes every instance close those of the user's sockets whose token is no longer valid. */
+export function publishTokenRevocation(db: Database, userId: string): Promise<void> {
+  return publishEvents(db, [{ type: 'token_revocation', userId }]);
+}
