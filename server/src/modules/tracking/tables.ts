@@ -1,1 +1,36 @@
-export type TrackingTables = Record<never, never>;
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
+
+import type { SpeedSample } from './eta.js';
+import type { GuideLocation, RouteGeometry } from './schemas.js';
+
+/** A row never changes, so an instance can cache it by `id`. Re-routing replaces the row. */
+interface TripRouteTable {
+  id: Generated<string>;
+  tripId: string;
+  geometry: JSONColumnType<RouteGeometry>;
+  distanceM: number;
+  driveSeconds: number;
+  isDistanceEstimated: boolean;
+}
+
+/** A row exists while its trip has a guide. */
+interface TripTrackingTable {
+  tripId: string;
+  userId: string;
+  guideId: string;
+  routeId: string;
+  guideLocation: JSONColumnType<GuideLocation>;
+  /** One sample for each recent point, oldest first. */
+  speedSamples: JSONColumnType<SpeedSample[], string | undefined>;
+  isOffRoute: Generated<boolean>;
+  /** The earliest time of the next re-routing. Null once the guide has arrived. */
+  nextRerouteAt: Date | null;
+}
+
+export type TripRouteRow = Selectable<TripRouteTable>;
+export type TripTrackingRow = Selectable<TripTrackingTable>;
+
+export interface TrackingTables {
+  tripRoutes: TripRouteTable;
+  tripTracking: TripTrackingTable;
+}

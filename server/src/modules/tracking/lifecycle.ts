@@ -1,0 +1,59 @@
+import type { DatabaseTransaction } from '../../db/database.js';
+import type { Coordinates } from '../routing/distance.js';
+import { findRoute } from '../routing/service.js';
+import { isTerminalStatus } from '../trips/status.js';
+import type { TripRow } from '../trips/tables.js';
+import { UNKNOWN_SPEED_MPS } from './eta.js';
+import { calculateTrackingState } from './pointRules.js';
+import { insertTripRoute } from './queries.js';
+import { measureRoute } from './routeProgress.js';
+
+/** Routes from the guide's last position, so that distance and ETA exist before the first point. */
+async function startTracking(
+  transaction: DatabaseTransaction,
+  trip: TripRow,
+  now: Date,
+): Promise<void> {
+  const { id: guideId, ...origin } = await transaction
+    .selectFrom('guides')
+    .select(['id', 'lat', 'lon'])
+    .where('id', '=', trip.guideId)
+    .where('lat', 'is not', null)
+    .$narrowType<Coordinates>()
+    .executeTakeFirstOrThrow(() => new Error(`guide ${trip.guideId} has no position`));
+  const route = await findRoute(transaction, origin, { lat: trip.placeLat, lon: trip.placeLon });
+  const point = { ...origin, speedMps: UNKNOWN_SPEED_MPS, at: now.toISOString() };
+  const { guideLocation } = calculateTrackingState(measureRoute(route), point, []);
+  await transaction
+    .insertInto('tripTracking')
+    .values({
+      tripId: trip.id,
+      userId: trip.userId,
+      guideId,
+      routeId: await insertTripRoute(transaction, trip.id, route),
+      guideLocation: JSON.stringify(guideLocation),
+      nextRerouteAt: now,
+    })
+    .execute();
+}
+
+/** Follows a change of `trip.status`. The caller holds the lock on the trip. */
+export async function updateTracking(
+  transaction: DatabaseTransaction,
+  trip: TripRow,
+  now: Date,
+): Promise<void> {
+  const isWithdrawal = trip.status === 'matching' && trip.hasGuideWithdrawn;
+  if (trip.status === 'accepted') {
+    await startTracking(transaction, trip, now);
+  } else if (trip.status === 'arrived') {
+    await transaction
+      .updateTable('tripTracking')
+      .set({ nextRerouteAt: null })
+      .where('tripId', '=', trip.id)
+      .execute();
+  } else if (isWithdrawal || isTerminalStatus(trip.status)) {
+    // Cascades to trip_tracking.
+    await transaction.deleteFrom('tripRoutes').where('tripId', '=', trip.id).execute();
+  }
+}
