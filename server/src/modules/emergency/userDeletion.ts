@@ -1,7 +1,20 @@
 import type { DatabaseTransaction } from '../../db/database.js';
 
-/** Removes the user's identity from the alerts that the operator has acknowledged. */
+/** Deletes the user's acknowledged alerts. The others keep their identity until acknowledged. */
 export async function prepareAlertsForUserDeletion(
-  _transaction: DatabaseTransaction,
-  _userId: string,
-): Promise<void> {}
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<void> {
+  // The lock makes a concurrent acknowledgment wait, so that it sees the deletion and anonymizes.
+  await transaction
+    .selectFrom('emergencyAlerts')
+    .select('id')
+    .where('userId', '=', userId)
+    .forUpdate()
+    .execute();
+  await transaction
+    .deleteFrom('emergencyAlerts')
+    .where('userId', '=', userId)
+    .where('acknowledgedAt', 'is not', null)
+    .execute();
+}
