@@ -8,6 +8,9 @@ const searchIndexes = sql`
   CREATE FUNCTION get_cell_y(lat double precision, level integer) RETURNS integer IMMUTABLE
   RETURN floor((lat + 90) / 360 * (1 << level))::integer;
 
+  CREATE FUNCTION get_cell_key(level integer, x integer, y integer) RETURNS integer IMMUTABLE
+  RETURN (1 << (2 * level)) + (y << level) + x;
+
   CREATE FUNCTION get_cell_keys(lat double precision, lon double precision) RETURNS integer[]
   LANGUAGE plpgsql IMMUTABLE STRICT SET search_path FROM CURRENT AS $$
   DECLARE
@@ -17,8 +20,7 @@ const searchIndexes = sql`
     cell_keys integer[];
   BEGIN
     FOR level IN 1..max_level LOOP
-      cell_keys[level] :=
-        (1 << (2 * level)) + ((y >> (max_level - level)) << level) + (x >> (max_level - level));
+      cell_keys[level] := get_cell_key(level, x >> (max_level - level), y >> (max_level - level));
     END LOOP;
     RETURN cell_keys;
   END $$;

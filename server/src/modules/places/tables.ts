@@ -1,5 +1,7 @@
 import type { Generated, GeneratedAlways } from 'kysely';
 
+import type { BoundingBox } from './boundingBox.js';
+
 export const PLACE_KINDS = ['trail', 'trailhead', 'water_access', 'campsite', 'overlook'] as const;
 export const LAND_TYPES = [
   'national_park',
@@ -37,6 +39,7 @@ export interface LandUnitTable extends ImportedColumns {
   lastVerifiedAt: string;
   /** Square meters. */
   area: GeneratedAlways<number>;
+  bbox: GeneratedAlways<BoundingBox>;
 }
 
 export interface PlaceTable extends ImportedColumns {

@@ -1,0 +1,89 @@
+import type { Database } from '../../db/database.js';
+import { createPage } from '../../http/pagination.js';
+import type { Coordinates } from '../routing/distance.js';
+import { type BoundingBox, getBoxCenter, WORLD_BOX } from './boundingBox.js';
+import type { PlaceFilters } from './filterSql.js';
+import {
+  correctTerms,
+  getQueryTerms,
+  getTypoVariants,
+  type PrefixDictionary,
+} from './nameRules.js';
+import { findNearestMatches, type Match, type MatchSearch } from './nearestMatches.js';
+import { readPrefixDictionary } from './prefixDictionary.js';
+import { findPlacesByIds } from './queries.js';
+import type { PlaceSearchPage } from './schemas.js';
+
+const UNITED_STATES_CENTER: Coordinates = { lat: 39.83, lon: -98.58 };
+
+export interface PlaceSearch extends PlaceFilters {
+  query: string;
+  bbox?: BoundingBox;
+  /** Without it, places are sorted from the center of `bbox` and have no `distanceMi`. */
+  origin?: Coordinates;
+  after?: Match;
+  limit: number;
+}
+
+export async function searchPlaces(db: Database, search: PlaceSearch): Promise<PlaceSearchPage> {
+  const { matches, isQueryCorrected } = await findMatches(db, search);
+  const { items, nextCursor } = createPage(matches, search.limit, (match) => match);
+  const placeIds = items.map((match) => match.id);
+  return {
+    items: await findPlacesByIds(db, placeIds, search.origin),
+    nextCursor,
+    isQueryCorrected,
+  };
+}
+
+async function findMatches(
+  db: Database,
+  search: PlaceSearch,
+): Promise<{ matches: Match[]; isQueryCorrected: boolean }> {
+  const terms = getQueryTerms(search.query);
+  if (search.query !== '' && terms.length === 0) {
+    return { matches: [], isQueryCorrected: false };
+  }
+
+  const typedGroups = terms.map((term) => [term]);
+  const typedSearch = createMatchSearch(search, typedGroups, await readPrefixDictionary(db, terms));
+  const typedMatches = await findNearestMatches(db, typedSearch);
+  if (typedMatches.length > 0 || terms.length === 0 || (await hasExcludedMatch(db, typedSearch))) {
+    return { matches: typedMatches, isQueryCorrected: false };
+  }
+
+  const dictionary = await readPrefixDictionary(db, [...terms, ...terms.flatMap(getTypoVariants)]);
+  const correctedSearch = createMatchSearch(search, correctTerms(terms, dictionary), dictionary);
+  const matches = await findNearestMatches(db, correctedSearch);
+  return { matches, isQueryCorrected: matches.length > 0 };
+}
+
+function createMatchSearch(
+  { activities, landTypes, bbox, origin, after, limit }: PlaceSearch,
+  prefixGroups: string[][],
+  dictionary: PrefixDictionary,
+): MatchSearch {
+  const countWords = (prefixes: string[]): number =>
+    prefixes.reduce((sum, prefix) => sum + (dictionary.get(prefix)?.prefixCount ?? 0), 0);
+  return {
+    activities,
+    landTypes,
+    origin: origin ?? (bbox ? getBoxCenter(bbox) : UNITED_STATES_CENTER),
+    bbox: bbox ?? WORLD_BOX,
+    prefixGroups,
+    maxNameMatchCount: Math.min(...prefixGroups.map(countWords)),
+    after,
+    limit: limit + 1,
+  };
+}
+
+/** A name that only the filters, the viewport or the cursor exclude is not a typo. */
+async function hasExcludedMatch(db: Database, search: MatchSearch): Promise<boolean> {
+  const { activities, landTypes, bbox, after } = search;
+  if (activities.length === 0 && landTypes.length === 0 && bbox === WORLD_BOX && !after) {
+    return false;
+  }
+  const unrestricted = { activities: [], landTypes: [], bbox: WORLD_BOX, after: undefined };
+  const matches = await findNearestMatches(db, { ...search, ...unrestricted, limit: 1 });
+  return matches.length > 0;
+}
