@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { ImportError } from './importError.js';
 import { parseJson, readTextChunks } from './readers/textFile.js';
 
-const ENTITY_FIELDS = {
+export const ENTITY_FIELDS = {
   places: {
     required: ['name', 'kind'],
     optional: [
