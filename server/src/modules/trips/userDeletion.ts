@@ -1,8 +1,30 @@
 import type { DatabaseTransaction } from '../../db/database.js';
+import { ProblemError } from '../../http/problem.js';
+import { cancelTripAsSystem } from './lifecycle.js';
+import { countTrips } from './queries.js';
 
-/** Throws 409 while a trip is active, and cancels the scheduled trips without a fee. */
+/**
+ * Throws 409 while a trip is active, and cancels the scheduled trips without a fee. The caller
+ * holds the user's lock, without which no trip can become active.
+ */
 export async function prepareTripsForUserDeletion(
-  _transaction: DatabaseTransaction,
-  _userId: string,
-  _now: Date,
-): Promise<void> {}
+  transaction: DatabaseTransaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  if ((await countTrips(transaction, userId, 'active')) > 0) {
+    throw new ProblemError(409, 'trip_active', 'the user has an active trip', {
+      userMessage: 'Finish or cancel your current trip before you delete your account.',
+    });
+  }
+  const scheduledTrips = await transaction
+    .selectFrom('trips')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('status', '=', 'scheduled')
+    .forNoKeyUpdate()
+    .execute();
+  for (const trip of scheduledTrips) {
+    await cancelTripAsSystem(transaction, trip, 'account_deleted', now);
+  }
+}

@@ -1,0 +1,114 @@
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+
+import type { Database } from '../../db/database.js';
+import type { Tables } from '../../db/tables.js';
+import { buildIsWithin, isOnTrip, NEARBY_RADIUS_MI } from '../guides/expressions.js';
+import type { TripRow } from '../trips/tables.js';
+
+export const SEARCH_RADIUS_MI = 25;
+
+export const INELIGIBILITY_REASONS = [
+  'unavailable',
+  'activity_not_offered',
+  'too_far',
+  'on_trip',
+  'higher_tier',
+  'rate_above_maximum',
+] as const;
+
+export type IneligibilityReason = (typeof INELIGIBILITY_REASONS)[number];
+
+export type MatchCriteria = Pick<
+  TripRow,
+  | 'userId'
+  | 'placeLat'
+  | 'placeLon'
+  | 'activity'
+  | 'referralGuideId'
+  | 'requestedGuideId'
+  | 'maxRateCents'
+>;
+
+interface GuideRateSummary {
+  eligibleGuideCount: number;
+  minRateCents: number | null;
+  maxRateCents: number | null;
+  higherTierGuideCount: number;
+  higherTierMinRateCents: number | null;
+}
+
+type GuideQuery = SelectQueryBuilder<Tables, 'guides', object>;
+
+/**
+ * The eligibility rule for a row of `guides`: null when the guide is eligible. A check that has
+ * not passed reads `unavailable`, because explorers see this value.
+ */
+function buildIneligibilityReason(criteria: MatchCriteria): RawBuilder<IneligibilityReason | null> {
+  const { userId, placeLat: lat, placeLon: lon, activity, maxRateCents } = criteria;
+  return sql`CASE
+    WHEN guides.background_check <> 'passed' OR NOT guides.is_available THEN 'unavailable'
+    WHEN ${activity} <> ALL (guides.activities) THEN 'activity_not_offered'
+    WHEN ${buildIsWithin({ lat, lon }, NEARBY_RADIUS_MI)} IS NOT TRUE THEN 'too_far'
+    WHEN ${isOnTrip} THEN 'on_trip'
+    WHEN guides.tier <= (SELECT tier FROM users WHERE id = ${userId}) THEN NULL
+    WHEN ${maxRateCents}::integer IS NULL THEN 'higher_tier'
+    WHEN guides.base_rate_cents > ${maxRateCents} THEN 'rate_above_maximum'
+  END`;
+}
+
+/** Selects the guides within the search radius, and the referral and chosen guides at any distance. */
+function selectConsideredGuides(db: Database, criteria: MatchCriteria): GuideQuery {
+  const { placeLat: lat, placeLon: lon, referralGuideId, requestedGuideId } = criteria;
+  return db
+    .selectFrom('guides')
+    .where((eb) =>
+      eb.or([
+        buildIsWithin({ lat, lon }, SEARCH_RADIUS_MI),
+        eb('guides.id', 'in', [referralGuideId, requestedGuideId]),
+      ]),
+    );
+}
+
+export function selectEligibleGuides(db: Database, criteria: MatchCriteria): GuideQuery {
+  return selectConsideredGuides(db, criteria).where(buildIneligibilityReason(criteria), 'is', null);
+}
+
+/** Summarizes the eligible guides, and those whom only the tier and rate rule excludes. */
+export function summarizeGuideRates(
+  db: Database,
+  criteria: MatchCriteria,
+): Promise<GuideRateSummary> {
+  const isEligible = sql<boolean>`reason IS NULL`;
+  const isExcludedByTier = sql<boolean>`reason IN ('higher_tier', 'rate_above_maximum')`;
+  return db
+    .with(
+      (cte) => cte('considered').materialized(),
+      () =>
+        selectConsideredGuides(db, criteria).select([
+          'baseRateCents',
+          buildIneligibilityReason(criteria).as('reason'),
+        ]),
+    )
+    .selectFrom('considered')
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere(isEligible).as('eligibleGuideCount'),
+      fn.min('baseRateCents').filterWhere(isEligible).as('minRateCents'),
+      fn.max('baseRateCents').filterWhere(isEligible).as('maxRateCents'),
+      fn.countAll<number>().filterWhere(isExcludedByTier).as('higherTierGuideCount'),
+      fn.min('baseRateCents').filterWhere(isExcludedByTier).as('higherTierMinRateCents'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Reads the rate in the same statement, so it is the rate that passed the check. */
+export function checkEligibility(
+  db: Database,
+  criteria: MatchCriteria,
+  guideId: string,
+): Promise<{ ineligibilityReason: IneligibilityReason | null; baseRateCents: number }> {
+  return db
+    .selectFrom('guides')
+    .select([buildIneligibilityReason(criteria).as('ineligibilityReason'), 'baseRateCents'])
+    .where('id', '=', guideId)
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,75 @@
+import type { DatabaseTransaction } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { createNotFoundError, ProblemError } from '../../http/problem.js';
+import type { TripRow } from '../trips/tables.js';
+import { changeTrip, transitionTrip } from '../trips/updates.js';
+import { checkEligibility } from './eligibility.js';
+import { findOffer, updatePendingOffer } from './queries.js';
+import { closePendingOffer, makeNextOffer } from './service.js';
+
+type OfferResponse<Result> = (
+  transaction: DatabaseTransaction,
+  trip: TripRow,
+  guideId: string,
+  now: Date,
+) => Promise<Result>;
+
+/** Runs `respond` with the offer's trip locked. Throws 409 unless the offer is still pending. */
+async function respondToOffer<Result>(
+  dependencies: Dependencies,
+  offerId: string,
+  respond: OfferResponse<Result>,
+): Promise<Result> {
+  const offer = await findOffer(dependencies.db, offerId);
+  if (!offer) {
+    throw createNotFoundError('offer', offerId);
+  }
+  return changeTrip(dependencies, { id: offer.tripId }, async (transaction, trip, now) => {
+    // The trip's lock guards its offers, so only a read after the lock is current.
+    const currentOffer = await findOffer(transaction, offerId);
+    if (currentOffer?.status !== 'pending' || now >= offer.expiresAt) {
+      throw new ProblemError(409, 'offer_not_pending', `offer ${offerId} is no longer pending`);
+    }
+    return respond(transaction, trip, offer.guideId, now);
+  });
+}
+
+async function assignGuide(
+  transaction: DatabaseTransaction,
+  trip: TripRow,
+  guideId: string,
+  now: Date,
+): Promise<TripRow | ProblemError> {
+  const { ineligibilityReason, baseRateCents } = await checkEligibility(transaction, trip, guideId);
+  if (ineligibilityReason) {
+    await closePendingOffer(transaction, trip, 'revoked', now);
+    await makeNextOffer(transaction, trip, now);
+    // Returned, because throwing here would roll back the next offer.
+    return new ProblemError(
+      409,
+      'guide_ineligible',
+      `guide ${guideId} is no longer eligible: ${ineligibilityReason}`,
+    );
+  }
+  await updatePendingOffer(transaction, trip.id, 'accepted');
+  return transitionTrip(transaction, trip, 'accept', now, {
+    guideId,
+    hourlyRateCents: baseRateCents,
+    acceptedAt: now,
+  });
+}
+
+export async function acceptOffer(dependencies: Dependencies, offerId: string): Promise<TripRow> {
+  const result = await respondToOffer(dependencies, offerId, assignGuide);
+  if (result instanceof ProblemError) {
+    throw result;
+  }
+  return result;
+}
+
+export function declineOffer(dependencies: Dependencies, offerId: string): Promise<TripRow> {
+  return respondToOffer(dependencies, offerId, async (transaction, trip, _guideId, now) => {
+    await closePendingOffer(transaction, trip, 'declined', now);
+    return makeNextOffer(transaction, trip, now);
+  });
+}

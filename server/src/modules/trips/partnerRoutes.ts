@@ -1,0 +1,131 @@
+import { createRoute } from '@hono/zod-openapi';
+
+import {
+  describeJsonBody,
+  describeJsonResponse,
+  describeProblem,
+  problemResponses,
+} from '../../http/openApi.js';
+import { createNotFoundError, ProblemError } from '../../http/problem.js';
+import { createRouter } from '../../http/router.js';
+import { uuidParamsSchema } from '../../http/schemas.js';
+import { partnerGuard } from '../../middleware/guards.js';
+import { advanceTrip, withdrawGuide } from './lifecycle.js';
+import { listAssignedTrips } from './queries.js';
+import {
+  actingGuideQuerySchema,
+  assignedTripsQuerySchema,
+  statusRequestSchema,
+} from './requestSchemas.js';
+import { partnerTripListSchema, partnerTripSchema } from './schemas.js';
+import type { TripRow } from './tables.js';
+import { changeTrip } from './updates.js';
+import { findPartnerTrip, loadPartnerTrip, loadPartnerTrips } from './views.js';
+
+const changedTripResponses = {
+  200: describeJsonResponse(partnerTripSchema, 'The trip after the change.'),
+  409: describeProblem('illegal_transition or guide_not_assigned.'),
+  ...problemResponses,
+};
+
+/** Keeps a delayed request of a guide who has withdrawn from acting on their successor. */
+function assertGuideAssigned(trip: TripRow, guideId: string | undefined): void {
+  if (guideId !== undefined && guideId !== trip.guideId) {
+    throw new ProblemError(
+      409,
+      'guide_not_assigned',
+      `guide ${guideId} does not hold trip ${trip.id}`,
+    );
+  }
+}
+
+export const partnerTripRouter = createRouter();
+
+partnerTripRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/partner/trips',
+    summary: 'List the trips that guides hold, from accepted through in_progress',
+    ...partnerGuard,
+    request: { query: assignedTripsQuerySchema },
+    responses: {
+      200: describeJsonResponse(partnerTripListSchema, 'A page of trips.'),
+      ...problemResponses,
+    },
+  }),
+  async (c) => {
+    const { db, clock } = c.var.dependencies;
+    const { items, nextCursor } = await listAssignedTrips(db, c.req.valid('query'));
+    return c.json({ items: await loadPartnerTrips(db, items, clock.now()), nextCursor }, 200);
+  },
+);
+
+partnerTripRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/partner/trips/{id}',
+    summary: 'Get a trip with its route',
+    ...partnerGuard,
+    request: { params: uuidParamsSchema },
+    responses: { 200: describeJsonResponse(partnerTripSchema, 'The trip.'), ...problemResponses },
+  }),
+  async (c) => {
+    const { db, clock } = c.var.dependencies;
+    const { id } = c.req.valid('param');
+    const trip = await findPartnerTrip(db, id, clock.now());
+    if (!trip) {
+      throw createNotFoundError('trip', id);
+    }
+    return c.json(trip, 200);
+  },
+);
+
+partnerTripRouter.openapi(
+  createRoute({
+    method: 'post',
+    path: '/partner/trips/{id}/status',
+    summary: 'Move a trip to its next status',
+    ...partnerGuard,
+    request: {
+      params: uuidParamsSchema,
+      query: actingGuideQuerySchema,
+      body: describeJsonBody(statusRequestSchema),
+    },
+    responses: changedTripResponses,
+  }),
+  async (c) => {
+    const { db, clock } = c.var.dependencies;
+    const changedTrip = await changeTrip(
+      c.var.dependencies,
+      c.req.valid('param'),
+      (transaction, trip, now) => {
+        assertGuideAssigned(trip, c.req.valid('query').guideId);
+        return advanceTrip(transaction, trip, c.req.valid('json').status, now);
+      },
+    );
+    return c.json(await loadPartnerTrip(db, changedTrip, clock.now()), 200);
+  },
+);
+
+partnerTripRouter.openapi(
+  createRoute({
+    method: 'post',
+    path: '/partner/trips/{id}/decline',
+    summary: 'Withdraw the assigned guide and return the trip to matching',
+    ...partnerGuard,
+    request: { params: uuidParamsSchema, query: actingGuideQuerySchema },
+    responses: changedTripResponses,
+  }),
+  async (c) => {
+    const { db, clock } = c.var.dependencies;
+    const changedTrip = await changeTrip(
+      c.var.dependencies,
+      c.req.valid('param'),
+      (transaction, trip, now) => {
+        assertGuideAssigned(trip, c.req.valid('query').guideId);
+        return withdrawGuide(transaction, trip, now);
+      },
+    );
+    return c.json(await loadPartnerTrip(db, changedTrip, clock.now()), 200);
+  },
+);

@@ -1,0 +1,95 @@
+import { z } from '@hono/zod-openapi';
+
+import { createCursorSchema, limitParamSchema } from '../../http/pagination.js';
+import {
+  createTextSchema,
+  instantInputSchema,
+  latitudeSchema,
+  longitudeSchema,
+  uuidSchema,
+} from '../../http/schemas.js';
+import {
+  COORDINATE_PAIR_ISSUE,
+  guideIdSchema,
+  hasBothOrNoCoordinates,
+  hourlyRateSchema,
+  referralCodeSchema,
+} from '../guides/schemas.js';
+import { activityKeySchema, placeIdSchema } from '../places/schemas.js';
+
+const MAX_GROUP_SIZE = 8;
+const DEFAULT_DURATION_MINUTES = 120;
+const MAX_DURATION_MINUTES = 7 * 24 * 60;
+
+const tripFormSchema = z
+  .object({
+    placeId: placeIdSchema,
+    activity: activityKeySchema,
+    groupSize: z.int().min(1).max(MAX_GROUP_SIZE),
+    scheduledFor: instantInputSchema
+      .nullish()
+      .describe('From 1 to 72 hours ahead. Absent for Now.'),
+    referralCode: referralCodeSchema.nullish(),
+    requestedGuideId: guideIdSchema.nullish(),
+    acceptHigherTier: z.boolean().optional(),
+    maxRateCents: hourlyRateSchema.nullish().describe('The hourly limit for higher-tier guides.'),
+    notes: createTextSchema({ min: 0, max: 1000 }).nullish(),
+    lat: latitudeSchema.nullish().describe('Where the explorer is. It is checked and not stored.'),
+    lon: longitudeSchema.nullish(),
+  })
+  .refine(hasBothOrNoCoordinates, COORDINATE_PAIR_ISSUE)
+  .refine((form) => !form.acceptHigherTier || typeof form.maxRateCents === 'number', {
+    path: ['maxRateCents'],
+    error: 'is required when acceptHigherTier is true',
+    params: { userMessage: 'Set a maximum rate for higher-tier guides.' },
+  });
+
+export type TripForm = z.infer<typeof tripFormSchema>;
+
+export const tripRequestSchema = tripFormSchema
+  .safeExtend({ clientId: uuidSchema })
+  .openapi('TripRequest');
+
+export type TripRequest = z.infer<typeof tripRequestSchema>;
+
+export const estimateRequestSchema = tripFormSchema
+  .safeExtend({
+    durationMinutes: z.int().min(1).max(MAX_DURATION_MINUTES).default(DEFAULT_DURATION_MINUTES),
+  })
+  .openapi('TripEstimateRequest');
+
+export type EstimateRequest = z.infer<typeof estimateRequestSchema>;
+
+export const tripListQuerySchema = z.object({
+  filter: z.enum(['upcoming', 'active', 'past']).optional(),
+  cursor: createCursorSchema(z.tuple([instantInputSchema, uuidSchema])).optional(),
+  limit: limitParamSchema,
+});
+
+export type TripListQuery = z.infer<typeof tripListQuerySchema>;
+
+export const cancelRequestSchema = z
+  .object({
+    expectedFeeCents: z.int32().min(0).default(0).describe('The fee that the explorer has seen.'),
+  })
+  .openapi('CancelRequest');
+
+export const assignedTripsQuerySchema = z.object({
+  guideId: guideIdSchema.optional(),
+  cursor: createCursorSchema(guideIdSchema).optional(),
+  limit: limitParamSchema,
+});
+
+export type AssignedTripsQuery = z.infer<typeof assignedTripsQuerySchema>;
+
+export const actingGuideQuerySchema = z.object({
+  guideId: guideIdSchema
+    .optional()
+    .describe('When given, the request fails with 409 unless this guide holds the trip.'),
+});
+
+export const statusRequestSchema = z
+  .object({ status: z.enum(['guide_en_route', 'arrived', 'in_progress', 'completed']) })
+  .openapi('TripStatusRequest');
+
+export type ReportedStatus = z.infer<typeof statusRequestSchema>['status'];

@@ -1,0 +1,115 @@
+import type { Updateable } from 'kysely';
+
+import type { DatabaseTransaction } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { createNotFoundError, ProblemError } from '../../http/problem.js';
+import { publishTripUpdate } from '../../realtime/events.js';
+import { insertStatusMessage } from '../chat/systemMessages.js';
+import { retryMatchingNearGuide } from '../matching/queries.js';
+import { updateTracking } from '../tracking/lifecycle.js';
+import { ASSIGNED_STATUSES, type TripStatus } from './status.js';
+import type { TripRow, TripTable } from './tables.js';
+import { getNextStatus, type TripAction } from './transitions.js';
+
+export type TripChanges = Omit<Updateable<TripTable>, 'status' | 'version'>;
+
+/** Locks the trip until the transaction ends. Rows that reference it can still be inserted. */
+export function lockTrip(
+  transaction: DatabaseTransaction,
+  id: string,
+): Promise<TripRow | undefined> {
+  return transaction
+    .selectFrom('trips')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+/** Runs `change` in a transaction with the trip locked. Throws 404 unless `userId`, if given, owns it. */
+export function changeTrip<Result>(
+  { db, clock }: Pick<Dependencies, 'db' | 'clock'>,
+  { id, userId }: { id: string; userId?: string },
+  change: (transaction: DatabaseTransaction, trip: TripRow, now: Date) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    const trip = await lockTrip(transaction, id);
+    if (!trip || (userId !== undefined && trip.userId !== userId)) {
+      throw createNotFoundError('trip', id);
+    }
+    return change(transaction, trip, clock.now());
+  });
+}
+
+async function writeNextVersion(
+  transaction: DatabaseTransaction,
+  previous: TripRow,
+  changes: Updateable<TripTable>,
+): Promise<TripRow> {
+  const trip = await transaction
+    .updateTable('trips')
+    .set({ ...changes, version: previous.version + 1 })
+    .where('id', '=', previous.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await publishTripUpdate(transaction, previous, trip);
+  return trip;
+}
+
+/** Changes a locked trip within its status, increments its version and publishes it. */
+export function updateTrip(
+  transaction: DatabaseTransaction,
+  trip: TripRow,
+  changes: TripChanges = {},
+): Promise<TripRow> {
+  return writeNextVersion(transaction, trip, changes);
+}
+
+/** Throws 409 when the trip's status forbids `action`. */
+export function requireNextStatus({ status }: TripRow, action: TripAction): TripStatus {
+  const nextStatus = getNextStatus(status, action);
+  if (!nextStatus) {
+    throw new ProblemError(409, 'illegal_transition', `status ${status} does not allow ${action}`, {
+      userMessage: 'This trip has changed, so that’s no longer possible.',
+    });
+  }
+  return nextStatus;
+}
+
+/** Moves a locked trip along the transition table. */
+export async function transitionTrip(
+  transaction: DatabaseTransaction,
+  previous: TripRow,
+  action: TripAction,
+  now: Date,
+  changes: TripChanges = {},
+): Promise<TripRow> {
+  const status = requireNextStatus(previous, action);
+  // A deadline and an offer end with the status that set them.
+  const trip = await writeNextVersion(transaction, previous, {
+    nextDeadlineAt: null,
+    offerExpiresAt: null,
+    ...changes,
+    status,
+  });
+  await updateTracking(transaction, trip, now);
+  await insertStatusMessage(transaction, previous, trip, now);
+  if (previous.guideId && !ASSIGNED_STATUSES.includes(status)) {
+    await retryMatchingNearGuide(transaction, previous.guideId, now);
+  }
+  return trip;
+}
+
+/** Moves the deadline of a locked trip. Clients do not see it, so the version stays. */
+export async function postponeDeadline(
+  transaction: DatabaseTransaction,
+  trip: TripRow,
+  nextDeadlineAt: Date,
+): Promise<TripRow> {
+  await transaction
+    .updateTable('trips')
+    .set({ nextDeadlineAt })
+    .where('id', '=', trip.id)
+    .execute();
+  return { ...trip, nextDeadlineAt };
+}
