@@ -23,7 +23,7 @@ function drawBorder(): string {
 
 /** The border separates the mark's dark peak from a dark background. */
 export function drawMark(heightRatio: number): string {
-  return centerMark(drawBorder() + drawShapes(), heightRatio);
+  return centerMark(drawBorder() + drawShapes(brandMark.shapes), heightRatio);
 }
 
 /** White on transparent, for icons that the system tints. */
