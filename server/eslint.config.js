@@ -3,7 +3,7 @@ import { defineConfig } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 export default defineConfig(
-  { ignores: ['dist', '.data', 'eslint.config.js'] },
+  { ignores: ['dist', '.data', '**/*.js'] },
   js.configs.recommended,
   tseslint.configs.recommended,
   {

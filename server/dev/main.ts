@@ -1,17 +1,18 @@
-import { cors } from 'hono/cors';
-
 import { runCommand } from '../src/cli/runCommand.js';
-import { systemClock } from '../src/clock.js';
+import { waitForShutdownSignal } from '../src/cli/signals.js';
 import { readConfig } from '../src/config.js';
 import { connectDatabase } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
-import type { Dependencies } from '../src/dependencies.js';
-import { createRouter } from '../src/http/router.js';
-import { createLogger } from '../src/logger.js';
+import { allJobs } from '../src/jobs.js';
 import { startServer } from '../src/server.js';
 import { devConfigSchema } from './config.js';
 import { createDatabaseIfAbsent } from './databaseAdmin.js';
+import { DevClock } from './devClock.js';
+import { createDevRouter } from './devRoutes.js';
+import { createDevTables } from './devTables.js';
+import { createEntryPointRouter } from './entryPointRouter.js';
 import { FakePushGateway } from './fakePushGateway.js';
+import { startFakeServices } from './fakeServices.js';
 import { loadSampleData } from './sample/loadSampleData.js';
 import { sampleImageRouter } from './sample/routes.js';
 import { createGuideSimulator } from './simulator/guideSimulator.js';
@@ -19,34 +20,44 @@ import { createGuideSimulator } from './simulator/guideSimulator.js';
 await runCommand(async () => {
   const config = readConfig(devConfigSchema);
   await createDatabaseIfAbsent(config.DATABASE_URL);
-  const db = await connectDatabase(config.DATABASE_URL);
+  const db = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   await migrateDatabase(db);
 
+  const clock = new DevClock(await createDevTables(db));
+  await clock.loadOffset();
+  // Another instance on the same database may advance the clock.
+  const clockJob = { name: 'loadClockOffset', intervalMs: 250, run: () => clock.loadOffset() };
+
+  const fakeServices = await startFakeServices(config, db);
   const pushGateway = new FakePushGateway();
-  const dependencies: Dependencies = {
-    db,
-    databaseUrl: config.DATABASE_URL,
-    clock: systemClock,
-    logger: createLogger(config.LOG_LEVEL),
-    partnerApiKey: config.PARTNER_API_KEY,
-    pushGateway,
-  };
+  const dependencies = { ...fakeServices.dependencies, clock, pushGateway };
   const simulator = createGuideSimulator(dependencies);
 
-  const entryPointRouter = createRouter();
-  entryPointRouter.use(cors());
-  for (const router of [pushGateway.router, simulator.router, sampleImageRouter]) {
-    entryPointRouter.route('/', router);
-  }
-
+  let isReady = false;
   const server = await startServer(dependencies, {
     host: config.HOST,
     port: config.PORT,
-    entryPointRouter,
+    jobs: [...allJobs, clockJob],
+    entryPointRouter: createEntryPointRouter(
+      [
+        createDevRouter(clock, fakeServices),
+        pushGateway.router,
+        simulator.router,
+        sampleImageRouter,
+      ],
+      () => isReady,
+    ),
   });
   await loadSampleData(dependencies, server.url);
   if (config.GUIDE_SIMULATOR === 'on') {
     await simulator.start(server.url);
   }
-  console.log(`Trailhail API: ${server.url}`);
+  isReady = true;
+  console.log(`Trailhail API: ${server.url} (sent mail: ${server.url}/dev/mail)`);
+
+  await waitForShutdownSignal();
+  await simulator.stop();
+  await server.stop();
+  await fakeServices.stop();
+  await db.destroy();
 });

@@ -12,6 +12,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       amount_cents integer NOT NULL CHECK (amount_cents > 0),
       status text NOT NULL CHECK (status IN ('pending', 'succeeded', 'failed')),
       is_superseded boolean NOT NULL DEFAULT false CHECK (status = 'failed' OR NOT is_superseded),
+      is_final_attempt boolean NOT NULL DEFAULT false,
       payment_method_id text NOT NULL,
       card_brand text NOT NULL,
       card_last4 text NOT NULL,

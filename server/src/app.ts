@@ -3,7 +3,10 @@ import { requestId } from 'hono/request-id';
 import { createApiRouter } from './api.js';
 import type { Dependencies } from './dependencies.js';
 import { createRouter, type Router } from './http/router.js';
+import { limitBodySize } from './middleware/bodyLimit.js';
 import { handleError, handleNotFound } from './middleware/errorHandler.js';
+import { createRateLimiters } from './middleware/rateLimits.js';
+import { logRequest } from './middleware/requestLog.js';
 import type { Realtime } from './realtime/realtime.js';
 
 /** `entryPointRouter` holds an entry point's own middleware and routes, which precede the API's. */
@@ -12,13 +15,16 @@ export function createApp(
   realtime: Realtime,
   entryPointRouter: Router = createRouter(),
 ): Router {
+  const rateLimiters = createRateLimiters(dependencies.db, dependencies.rateLimits);
   const app = createRouter();
   app.use(requestId(), (c, next) => {
     c.set('dependencies', dependencies);
     c.set('realtime', realtime);
+    c.set('rateLimiters', rateLimiters);
     return next();
   });
   app.route('/', entryPointRouter);
+  app.use(logRequest, limitBodySize);
   app.route('/', createApiRouter());
   app.notFound(handleNotFound);
   app.onError(handleError);

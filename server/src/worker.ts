@@ -41,3 +41,15 @@ export function startWorker(jobs: Job[], dependencies: Dependencies): Worker {
     },
   };
 }
+
+/** Waits for every row before it throws the first failure, so that no work outlives the run. */
+export async function processConcurrently<Row>(
+  rows: Row[],
+  processRow: (row: Row) => Promise<void>,
+): Promise<void> {
+  const results = await Promise.allSettled(rows.map(processRow));
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
+}

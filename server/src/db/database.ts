@@ -11,6 +11,7 @@ export type DatabaseTransaction = Transaction<Tables>;
 
 export const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
+const KEEP_ALIVE_DELAY_MS = 10 * SECOND_MS;
 
 const typeParsers = new pg.TypeOverrides();
 // A calendar date stays a string, because a Date would shift it by the process's time zone.
@@ -28,6 +29,9 @@ export function createDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    // JIT compilation costs more than it saves on short PostGIS queries.
+    options: '-c jit=off',
     types: typeParsers,
   });
   pool.on('error', ignoreConnectionError);

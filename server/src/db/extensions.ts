@@ -1,9 +1,1 @@
-export const REQUIRED_EXTENSIONS = [
-  'postgis',
-  'pgrouting',
-  'pg_trgm',
-  'cube',
-  'intarray',
-  'btree_gist',
-  'fuzzystrmatch',
-];
+export const REQUIRED_EXTENSIONS = ['postgis', 'pgrouting'];

@@ -20,6 +20,14 @@ async function loadMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
+function createMigrator(db: Database): Migrator {
+  return new Migrator({
+    db,
+    provider: { getMigrations: loadMigrations },
+    allowUnorderedMigrations: true,
+  });
+}
+
 async function assertExtensionsAvailable(db: Database): Promise<void> {
   const { rows } = await sql<{ name: string }>`SELECT name FROM pg_available_extensions`.execute(
     db,
@@ -35,14 +43,16 @@ async function assertExtensionsAvailable(db: Database): Promise<void> {
 /** Applies the pending migrations in one transaction and returns their names. */
 export async function migrateDatabase(db: Database): Promise<string[]> {
   await assertExtensionsAvailable(db);
-  const migrator = new Migrator({
-    db,
-    provider: { getMigrations: loadMigrations },
-    allowUnorderedMigrations: true,
-  });
-  const { error, results = [] } = await migrator.migrateToLatest();
+  const { error, results = [] } = await createMigrator(db).migrateToLatest();
   if (error) {
     throw error;
   }
   return results.map((result) => result.migrationName);
+}
+
+export async function assertDatabaseMigrated(db: Database): Promise<void> {
+  const migrations = await createMigrator(db).getMigrations();
+  if (migrations.some((migration) => !migration.executedAt)) {
+    throw new SetupError('The database has pending migrations. Run `npm run migrate` first.');
+  }
 }

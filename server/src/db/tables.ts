@@ -4,6 +4,7 @@ import type { ChatTables } from '../modules/chat/tables.js';
 import type { EmergencyTables } from '../modules/emergency/tables.js';
 import type { GuideTables } from '../modules/guides/tables.js';
 import type { MatchingTables } from '../modules/matching/tables.js';
+import type { NotificationTables } from '../modules/notifications/tables.js';
 import type { PaymentTables } from '../modules/payments/tables.js';
 import type { PhotoTables } from '../modules/photos/tables.js';
 import type { PlaceTables } from '../modules/places/tables.js';
@@ -19,6 +20,7 @@ export type Tables = AuthTables &
   EmergencyTables &
   GuideTables &
   MatchingTables &
+  NotificationTables &
   PaymentTables &
   PhotoTables &
   PlaceTables &

@@ -15,6 +15,7 @@ export const problemSchema = z
     detail: z.string().describe('A technical explanation for programmers.'),
     userMessage: z.string().optional().describe('Present when the explorer can act on the error.'),
     errors: z.array(fieldErrorSchema).optional(),
+    retryAfterSeconds: z.int().optional(),
     requestId: z.string(),
   })
   .openapi('Problem');
@@ -22,6 +23,7 @@ export const problemSchema = z
 interface ProblemExtensions {
   userMessage?: string;
   errors?: FieldError[];
+  retryAfterSeconds?: number;
   [member: string]: unknown;
 }
 

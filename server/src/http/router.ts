@@ -2,12 +2,18 @@ import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
 
 import type { Dependencies } from '../dependencies.js';
+import type { RateLimiters } from '../middleware/rateLimits.js';
 import type { Realtime } from '../realtime/realtime.js';
 import { createValidationError, listFieldErrors } from './problem.js';
 
 export interface AppEnv {
   Bindings: HttpBindings;
-  Variables: { dependencies: Dependencies; realtime: Realtime; requestId: string };
+  Variables: {
+    dependencies: Dependencies;
+    realtime: Realtime;
+    rateLimiters: RateLimiters;
+    requestId: string;
+  };
 }
 
 export type Router = OpenAPIHono<AppEnv>;

@@ -7,6 +7,7 @@ import { ProblemError } from '../http/problem.js';
 import type { AppEnv } from '../http/router.js';
 import type { TokenKind } from '../modules/auth/tables.js';
 import { findValidToken, hashToken } from '../modules/auth/tokens.js';
+import { consumeRateLimit } from './rateLimits.js';
 
 export const SECURITY_SCHEME_DESCRIPTIONS = {
   sessionToken: 'The `token` from sign-up or login.',
@@ -38,12 +39,18 @@ function readBearerToken(c: Context): string {
   return token;
 }
 
-function createExplorerGuard(acceptedKinds: TokenKind[]): Guard<ExplorerEnv> {
+function createExplorerGuard(
+  acceptedKinds: TokenKind[],
+  { isRateLimited }: { isRateLimited: boolean },
+): Guard<ExplorerEnv> {
   const requireToken = createMiddleware<ExplorerEnv>(async (c, next) => {
     const { db, clock } = c.get('dependencies');
     const token = await findValidToken(db, readBearerToken(c), acceptedKinds, clock.now());
     if (!token) {
       throw createUnauthorizedError();
+    }
+    if (isRateLimited) {
+      await consumeRateLimit(c.get('rateLimiters').userRequests, token.userId);
     }
     c.set('userId', token.userId);
     c.set('tokenId', token.id);
@@ -62,9 +69,11 @@ const requirePartnerApiKey = createMiddleware<AppEnv>(async (c, next) => {
   await next();
 });
 
-export const explorerGuard = createExplorerGuard(['session']);
+export const explorerGuard = createExplorerGuard(['session'], { isRateLimited: true });
 
-export const emergencyGuard = createExplorerGuard(['session', 'emergency']);
+export const emergencyGuard = createExplorerGuard(['session', 'emergency'], {
+  isRateLimited: false,
+});
 
 export const partnerGuard: Guard<AppEnv> = {
   security: [{ partnerApiKey: [] }],

@@ -1,10 +1,15 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import { afterAll } from 'vitest';
 
-import { DEV_PARTNER_API_KEY } from '../../dev/credentials.js';
+import { devConfigSchema } from '../../dev/config.js';
+import { startFakeServices } from '../../dev/fakeServices.js';
 import type { Dependencies } from '../../src/dependencies.js';
+import type { RunningServer } from '../../src/http/httpServer.js';
 import { allJobs, runJobsOnce } from '../../src/jobs.js';
-import { createLogger } from '../../src/logger.js';
-import { type RunningServer, startServer } from '../../src/server.js';
+import { startServer } from '../../src/server.js';
 import { createFakeClock } from './fakeClock.js';
 import { createRequester } from './request.js';
 import { setUpTestDatabase } from './testDatabase.js';
@@ -15,18 +20,23 @@ import { setUpTestDatabase } from './testDatabase.js';
  */
 export async function setUpTestApp(overrides: Partial<Dependencies> = {}) {
   const { db, databaseUrl } = await setUpTestDatabase();
+  const photoDirectory = await mkdtemp(join(tmpdir(), 'trailhail-photos-'));
+  const config = devConfigSchema.parse({
+    DATABASE_URL: databaseUrl,
+    PORT: 0,
+    LOG_LEVEL: 'error',
+    PHOTO_DIRECTORY: photoDirectory,
+  });
+  const fakeServices = await startFakeServices(config, db);
   const clock = createFakeClock();
-  const dependencies: Dependencies = {
-    db,
-    databaseUrl,
-    clock,
-    logger: createLogger('error'),
-    partnerApiKey: DEV_PARTNER_API_KEY,
-    ...overrides,
-  };
+  const dependencies: Dependencies = { ...fakeServices.dependencies, clock, ...overrides };
 
   const runningServers = new Set<RunningServer>();
-  afterAll(() => Promise.all([...runningServers].map((server) => server.stop())));
+  afterAll(async () => {
+    await Promise.all([...runningServers].map((server) => server.stop()));
+    await fakeServices.stop();
+    await rm(photoDirectory, { recursive: true });
+  });
 
   /** Starts another instance on the same database. Its worker polls `jobs`. */
   async function startInstance(jobs = allJobs, instanceOverrides: Partial<Dependencies> = {}) {
@@ -53,6 +63,9 @@ export async function setUpTestApp(overrides: Partial<Dependencies> = {}) {
     db,
     clock,
     dependencies,
+    photoDirectory,
+    processor: fakeServices.processor,
+    mailServer: fakeServices.mailServer,
     startInstance,
     runJobs: () => runJobsOnce(dependencies),
   };

@@ -7,6 +7,7 @@ export interface NewCharge {
   kind: ChargeKind;
   amountCents: number;
   clientId?: string;
+  isFinalAttempt?: boolean;
 }
 
 /** A trip's fare or cancellation fee, and its tip. */
@@ -74,4 +75,22 @@ export function summarizeTripCharges(charges: ChargeRow[], tripId: string): Trip
     tipCents: tip && tip.status !== 'failed' ? tip.amountCents : null,
     tipDeclineMessage: tip?.declineMessage ?? null,
   };
+}
+
+export async function markChargeSuperseded(db: Database, chargeId: string): Promise<void> {
+  await db.updateTable('charges').set({ isSuperseded: true }).where('id', '=', chargeId).execute();
+}
+
+/** Replaces each unpaid charge with a pending one on the current card, and returns their trip IDs. */
+export async function retryUnpaidCharges(
+  db: Database,
+  retry: Pick<NewCharge, 'userId' | 'isFinalAttempt'>,
+  now: Date,
+): Promise<string[]> {
+  const unpaidCharges = await listUnpaidCharges(db, retry.userId);
+  for (const { id, tripId, kind, amountCents } of unpaidCharges) {
+    await markChargeSuperseded(db, id);
+    await insertCharge(db, { ...retry, tripId, kind, amountCents }, now);
+  }
+  return unpaidCharges.map((charge) => charge.tripId);
 }

@@ -15,6 +15,8 @@ interface ChargeTable {
   status: ChargeStatus;
   /** True for a failed charge that a newer row of the same trip and kind replaces. */
   isSuperseded: Generated<boolean>;
+  /** True for the one retry that follows account deletion. */
+  isFinalAttempt: Generated<boolean>;
   paymentMethodId: string;
   cardBrand: string;
   cardLast4: string;

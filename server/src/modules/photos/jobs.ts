@@ -1,3 +1,7 @@
+import { MINUTE_MS } from '../../clock.js';
 import type { Job } from '../../worker.js';
+import { deleteDuePhotoFiles } from './userDeletion.js';
 
-export const photoJobs: Job[] = [];
+export const photoJobs: Job[] = [
+  { name: 'deleteDuePhotoFiles', intervalMs: MINUTE_MS, run: deleteDuePhotoFiles },
+];

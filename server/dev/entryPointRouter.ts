@@ -1,0 +1,23 @@
+import { cors } from 'hono/cors';
+
+import { createRouter, type Router } from '../src/http/router.js';
+
+/** The development routes take no token, so only pages on this machine may read them. */
+const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+
+/** Mounts `routers`, admits the browser preview, and fails /health until `isReady` returns true. */
+export function createEntryPointRouter(routers: Router[], isReady: () => boolean): Router {
+  const entryPointRouter = createRouter();
+  entryPointRouter.use(
+    cors({
+      origin: (origin) => (LOOPBACK_ORIGIN_PATTERN.test(origin) ? origin : null),
+      exposeHeaders: ['*'],
+      maxAge: 3600,
+    }),
+  );
+  entryPointRouter.get('/health', async (c, next) => (isReady() ? next() : c.body(null, 503)));
+  for (const router of routers) {
+    entryPointRouter.route('/', router);
+  }
+  return entryPointRouter;
+}

@@ -1,0 +1,14 @@
+/** Socket errors, and the SQLSTATEs of a lost connection, a deadlock, overload and shutdown. */
+const TRANSIENT_CODE_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|08...|40P01|53300|57P0.)$/;
+
+/** pg gives these errors no code. */
+const TRANSIENT_MESSAGE_PATTERN =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client .+ is not queryable)/;
+
+/** Returns true when the same request can succeed once the database is available again. */
+export function isTransientDatabaseError(error: NodeJS.ErrnoException): boolean {
+  return (
+    TRANSIENT_CODE_PATTERN.test(error.code ?? '') || TRANSIENT_MESSAGE_PATTERN.test(error.message)
+  );
+}
