@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../db/database.js';
+import type { Offer } from '../modules/matching/schemas.js';
 import {
   type NotificationReason,
   selectNotificationReason,
@@ -25,22 +26,25 @@ export interface TripEvent extends TripParticipants {
 export interface ChatEvent extends TripParticipants {
   type: 'message';
   messageId: string;
+  /** Marks the message that announces a guide, who then also receives the earlier ones. */
+  isAcceptance: boolean;
 }
 
-export interface AlertEvent {
+interface AlertEvent {
   type: 'alert_created' | 'alert_updated';
   alertId: string;
   userId: string | null;
 }
 
 /** A NOTIFY payload is limited to 8,000 bytes, so an event names a row that can be larger. */
-export type RealtimeEvent =
+export type ContentEvent =
   | TripEvent
   | ChatEvent
   | AlertEvent
   | { type: 'location'; tripId: string; userId: string; guideLocation: GuideLocation }
-  | { type: 'offer'; tripId: string; offer: { tripId: string } }
-  | { type: 'token_revocation'; userId: string };
+  | { type: 'offer'; tripId: string; offer: Offer };
+
+export type RealtimeEvent = ContentEvent | { type: 'token_revocation'; userId: string };
 
 /** Sends `events` to every instance when the transaction of `db` commits, and never otherwise. */
 export async function publishEvents(db: Database, events: RealtimeEvent[]): Promise<void> {
@@ -63,7 +67,7 @@ export function publishTripUpdate(
   ]);
 }
 
-export function publishOffer(db: Database, offer: { tripId: string }): Promise<void> {
+export function publishOffer(db: Database, offer: Offer): Promise<void> {
   return publishEvents(db, [{ type: 'offer', tripId: offer.tripId, offer }]);
 }
 

@@ -14,7 +14,7 @@ export type NewMessage = Pick<MessageRow, 'senderRole' | 'clientId' | 'body' | '
 /** Stores and publishes a message. The caller holds the lock on `trip`, which orders `sequence`. */
 export async function insertMessage(
   transaction: DatabaseTransaction,
-  { id: tripId, userId, guideId }: TripRow,
+  { id: tripId, userId, guideId, status }: TripRow,
   newMessage: NewMessage,
 ): Promise<MessageRow> {
   const nextSequence = sql<number>`(
@@ -25,8 +25,9 @@ export async function insertMessage(
     .values({ ...newMessage, tripId, sequence: nextSequence })
     .returningAll()
     .executeTakeFirstOrThrow();
+  const isAcceptance = message.senderRole === 'system' && status === 'accepted';
   await publishEvents(transaction, [
-    { type: 'message', messageId: message.id, tripId, userId, guideId },
+    { type: 'message', messageId: message.id, tripId, userId, guideId, isAcceptance },
   ]);
   return message;
 }

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { parseJsonFields } from '../../http/jsonFields.js';
 import { alertInputSchema } from './schemas.js';
 
 export interface AlertPosition {
@@ -18,14 +19,6 @@ export interface AlertInput {
 
 const { shape: fieldSchemas } = alertInputSchema;
 
-function parseFields(bodyText: string): Record<string, unknown> {
-  try {
-    return { ...JSON.parse(bodyText) };
-  } catch {
-    return {};
-  }
-}
-
 function parsePosition(fields: Record<string, unknown>, createdAt: Date): AlertPosition | null {
   const lat = fieldSchemas.lat.safeParse(fields.lat).data ?? null;
   const lon = fieldSchemas.lon.safeParse(fields.lon).data ?? null;
@@ -43,7 +36,7 @@ function parsePosition(fields: Record<string, unknown>, createdAt: Date): AlertP
 
 /** Extracts the usable fields of a request body. Any text yields an alert. */
 export function parseAlertInput(bodyText: string, now: Date): AlertInput {
-  const fields = parseFields(bodyText);
+  const fields = parseJsonFields(bodyText);
   const createdAt = fieldSchemas.createdAt.safeParse(fields.createdAt).data ?? now;
   // Without a clientId, a retry is recognized by its identical body and createdAt.
   const bodyHash = createHash('sha256').update(createdAt.toISOString()).update(bodyText);

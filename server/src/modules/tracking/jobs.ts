@@ -1,3 +1,6 @@
 import type { Job } from '../../worker.js';
+import { rerouteDueTrips } from './rerouting.js';
 
-export const trackingJobs: Job[] = [];
+export const trackingJobs: Job[] = [
+  { name: 'reroute-trips', intervalMs: 500, run: rerouteDueTrips },
+];

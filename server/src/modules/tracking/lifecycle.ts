@@ -14,24 +14,28 @@ async function startTracking(
   trip: TripRow,
   now: Date,
 ): Promise<void> {
-  const { id: guideId, ...origin } = await transaction
+  const guide = await transaction
     .selectFrom('guides')
-    .select(['id', 'lat', 'lon'])
+    .select(['id', 'lat', 'lon', 'locatedAt'])
     .where('id', '=', trip.guideId)
     .where('lat', 'is not', null)
     .$narrowType<Coordinates>()
     .executeTakeFirstOrThrow(() => new Error(`guide ${trip.guideId} has no position`));
+  const origin = { lat: guide.lat, lon: guide.lon };
   const route = await findRoute(transaction, origin, { lat: trip.placeLat, lon: trip.placeLon });
   const point = { ...origin, speedMps: UNKNOWN_SPEED_MPS, at: now.toISOString() };
   const { guideLocation } = calculateTrackingState(measureRoute(route), point, []);
+  // The sample makes ingestion drop a point that is older than the guide's last one.
+  const speedSamples = guide.locatedAt ? [[guide.locatedAt.getTime(), UNKNOWN_SPEED_MPS]] : [];
   await transaction
     .insertInto('tripTracking')
     .values({
       tripId: trip.id,
       userId: trip.userId,
-      guideId,
+      guideId: guide.id,
       routeId: await insertTripRoute(transaction, trip.id, route),
       guideLocation: JSON.stringify(guideLocation),
+      speedSamples: JSON.stringify(speedSamples),
       nextRerouteAt: now,
     })
     .execute();

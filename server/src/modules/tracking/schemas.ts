@@ -1,12 +1,12 @@
 import { z } from '@hono/zod-openapi';
 
 import {
-  createTextSchema,
   instantInputSchema,
   instantSchema,
   latitudeSchema,
   longitudeSchema,
 } from '../../http/schemas.js';
+import { guideIdSchema } from '../guides/schemas.js';
 
 const MAX_POINT_COUNT = 1000;
 
@@ -14,7 +14,7 @@ const speedSchema = z.number().describe('Meters per second. Negative when unknow
 
 const guidePointSchema = z
   .object({
-    guideId: createTextSchema({ max: 100 }),
+    guideId: guideIdSchema,
     lat: latitudeSchema,
     lon: longitudeSchema,
     speedMps: speedSchema,

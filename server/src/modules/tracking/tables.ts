@@ -21,7 +21,7 @@ interface TripTrackingTable {
   routeId: string;
   guideLocation: JSONColumnType<GuideLocation>;
   /** One sample for each recent point, oldest first. */
-  speedSamples: JSONColumnType<SpeedSample[], string | undefined>;
+  speedSamples: JSONColumnType<SpeedSample[]>;
   isOffRoute: Generated<boolean>;
   /** The earliest time of the next re-routing. Null once the guide has arrived. */
   nextRerouteAt: Date | null;
