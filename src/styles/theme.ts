@@ -4,6 +4,8 @@ import { darkPalette, lightPalette, type Palette } from './colors';
 
 export type ColorScheme = 'light' | 'dark';
 
+export type ThemePreference = ColorScheme | 'system';
+
 export interface Theme {
   scheme: ColorScheme;
   colors: Palette;

@@ -7,6 +7,7 @@ export const radii = { card: 12, sheet: 20, pill: 999 } as const;
 export const TOUCH_TARGET_SIZE = 48;
 
 export const shadows = {
+  chip: '0 1px 4px rgba(4, 20, 19, 0.22)',
   floating: '0 2px 8px rgba(4, 20, 19, 0.22)',
   sheet: '0 -2px 16px rgba(4, 20, 19, 0.16)',
 } as const;
@@ -20,6 +21,7 @@ export const textVariants = {
   heading: { fontFamily: TITLE_FONT_FAMILY, fontSize: 21, lineHeight: 28 },
   subheading: { fontFamily: TITLE_FONT_FAMILY, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: TITLE_FONT_FAMILY, fontSize: 16, lineHeight: 22 },
+  figure: { fontSize: 21, lineHeight: 28, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   detail: { fontSize: 14, lineHeight: 20 },

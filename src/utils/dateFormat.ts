@@ -51,11 +51,14 @@ export function formatDayAndTime(instant: Date, timeZone: string, now: Date): st
 }
 
 /** Formats `YYYY-MM-DD` as "Jan 2, 2027" in every device time zone. */
-export function formatCalendarDate(calendarDate: string): string {
+export function formatCalendarDate(
+  calendarDate: string,
+  month: 'short' | 'long' = 'short',
+): string {
   return formatInstant(new Date(`${calendarDate}T12:00:00Z`), {
     timeZone: 'UTC',
     year: 'numeric',
-    month: 'short',
+    month,
     day: 'numeric',
   });
 }

@@ -9,3 +9,13 @@ export function formatCents(amountCents: number): string {
 export function formatCompactCents(amountCents: number): string {
   return formatCents(amountCents).replace(/\.00$/, '');
 }
+
+interface CardSummary {
+  cardBrand: string | null;
+  cardLast4: string | null;
+}
+
+/** Formats as "Visa 4242", or returns null without a card. */
+export function formatCard({ cardBrand, cardLast4 }: CardSummary): string | null {
+  return cardLast4 && `${cardBrand ?? 'Card'} ${cardLast4}`;
+}
