@@ -1,0 +1,3 @@
+export function ActiveTripBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useUnsentMessageCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useUnsentPhotoCount(): number {
+  return 0;
+}

@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Screen } from '../components/common/Screen';
+
+export function GuideProfileScreen(_props: StaticScreenProps<{ guideId: string }>): ReactElement {
+  return <Screen title="GuideProfile">{null}</Screen>;
+}
