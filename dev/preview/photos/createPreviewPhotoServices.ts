@@ -1,0 +1,5 @@
+import type { PhotoServices } from '../../../src/services/photos';
+
+export function createPreviewPhotoServices(): PhotoServices {
+  return {};
+}
