@@ -3,7 +3,8 @@ import { createRoute, z } from '@hono/zod-openapi';
 import { DAY_MS } from '../src/clock.js';
 import { describeJsonBody } from '../src/http/openApi.js';
 import { createRouter, type Router } from '../src/http/router.js';
-import { runJobsOnce, tripDeadlineJobs } from '../src/jobs.js';
+import { runJobsOnce } from '../src/jobs.js';
+import { tripJobs } from '../src/modules/trips/jobs.js';
 import type { DevClock } from './devClock.js';
 import type { FakeServices } from './fakeServices.js';
 
@@ -27,7 +28,7 @@ export function createDevRouter(clock: DevClock, { processor, mailServer }: Fake
     }),
     async (c) => {
       await clock.advanceTime(c.req.valid('json').advanceMs);
-      await runJobsOnce(c.var.dependencies, tripDeadlineJobs);
+      await runJobsOnce(c.var.dependencies, tripJobs);
       return c.json({ now: clock.now() });
     },
   );

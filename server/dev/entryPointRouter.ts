@@ -5,8 +5,8 @@ import { createRouter, type Router } from '../src/http/router.js';
 /** The development routes take no token, so only pages on this machine may read them. */
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-/** Mounts `routers`, admits the browser preview, and fails /health until `isReady` returns true. */
-export function createEntryPointRouter(routers: Router[], isReady: () => boolean): Router {
+/** Mounts `routers` behind the CORS headers that the browser preview needs. */
+export function createEntryPointRouter(routers: Router[]): Router {
   const entryPointRouter = createRouter();
   entryPointRouter.use(
     cors({
@@ -15,7 +15,6 @@ export function createEntryPointRouter(routers: Router[], isReady: () => boolean
       maxAge: 3600,
     }),
   );
-  entryPointRouter.get('/health', async (c, next) => (isReady() ? next() : c.body(null, 503)));
   for (const router of routers) {
     entryPointRouter.route('/', router);
   }

@@ -33,26 +33,19 @@ await runCommand(async () => {
   const dependencies = { ...fakeServices.dependencies, clock, pushGateway };
   const simulator = createGuideSimulator(dependencies);
 
-  let isReady = false;
+  await loadSampleData(dependencies);
   const server = await startServer(dependencies, {
     host: config.HOST,
     port: config.PORT,
     jobs: [...allJobs, clockJob],
-    entryPointRouter: createEntryPointRouter(
-      [
-        createDevRouter(clock, fakeServices),
-        pushGateway.router,
-        simulator.router,
-        sampleImageRouter,
-      ],
-      () => isReady,
-    ),
+    entryPointRouter: createEntryPointRouter([
+      createDevRouter(clock, fakeServices),
+      pushGateway.router,
+      simulator.router,
+      sampleImageRouter,
+    ]),
   });
-  await loadSampleData(dependencies, server.url);
-  if (config.GUIDE_SIMULATOR === 'on') {
-    await simulator.start(server.url);
-  }
-  isReady = true;
+  await simulator.start(server.url, config.GUIDE_SIMULATOR);
   console.log(`Trailhail API: ${server.url} (sent mail: ${server.url}/dev/mail)`);
 
   await waitForShutdownSignal();

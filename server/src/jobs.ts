@@ -1,16 +1,13 @@
 import type { Dependencies } from './dependencies.js';
 import { authJobs } from './modules/auth/jobs.js';
-import { matchingJobs } from './modules/matching/jobs.js';
 import { paymentJobs } from './modules/payments/jobs.js';
 import { photoJobs } from './modules/photos/jobs.js';
 import { trackingJobs } from './modules/tracking/jobs.js';
 import { tripJobs } from './modules/trips/jobs.js';
 import type { Job } from './worker.js';
 
-export const tripDeadlineJobs: Job[] = [...tripJobs, ...matchingJobs];
-
 export const allJobs: Job[] = [
-  ...tripDeadlineJobs,
+  ...tripJobs,
   ...trackingJobs,
   ...paymentJobs,
   ...photoJobs,

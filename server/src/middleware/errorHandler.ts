@@ -17,7 +17,7 @@ function convertToProblem(error: Error): ProblemError {
   }
   if (error instanceof PaymentGatewayError) {
     return new ProblemError(503, 'processor_unavailable', 'the card processor did not reply', {
-      userMessage: "We couldn't reach our card processor. Try again in a moment.",
+      userMessage: 'We couldn’t reach our card processor. Try again in a moment.',
     });
   }
   if (isTransientDatabaseError(error)) {

@@ -17,7 +17,7 @@ const MAIL_BATCH_SIZE = 10;
 
 function createInvalidCodeError(): ProblemError {
   return new ProblemError(400, 'invalid_reset_code', 'code is incorrect, used or expired', {
-    userMessage: "That code isn't right or has expired. Check the email, or ask for a new code.",
+    userMessage: 'That code isn’t right or has expired. Check the email, or ask for a new code.',
   });
 }
 
@@ -28,7 +28,7 @@ function createResetMail(email: string, code: string): MailMessage {
     text: [
       `Your code is ${code}`,
       `Enter it in the Trailhail app within ${CODE_LIFETIME_MINUTES} minutes to choose a new password.`,
-      "If you didn't ask for this, you can ignore this email. Your password hasn't changed.",
+      'If you didn’t ask for this, you can ignore this email. Your password hasn’t changed.',
     ].join('\n\n'),
   };
 }

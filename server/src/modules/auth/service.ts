@@ -9,7 +9,7 @@ import { issueToken } from './tokens.js';
 
 function createInvalidCredentialsError(): ProblemError {
   return new ProblemError(401, 'invalid_credentials', 'email or password is incorrect', {
-    userMessage: "That email and password don't match. Try again, or reset your password.",
+    userMessage: 'That email and password don’t match. Try again, or reset your password.',
   });
 }
 

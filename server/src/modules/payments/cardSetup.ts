@@ -2,6 +2,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
 import { lockUser, updateUser } from '../users/queries.js';
 import { enqueueCardDetachment } from './cardDetachment.js';
+import { publishChargeChange } from './chargeEvents.js';
 import { retryUnpaidCharges } from './charges.js';
 import type { CardSetup } from './schemas.js';
 
@@ -55,7 +56,7 @@ export async function confirmCardSetup(
     .select('processorSetupId')
     .where('id', '=', setupId)
     .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('CardSetup', setupId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('card setup', setupId));
   const card = await fetchSubmittedCard(dependencies, processorSetupId);
 
   await db.transaction().execute(async (transaction) => {
@@ -73,6 +74,8 @@ export async function confirmCardSetup(
     if (previousId && previousId !== card.paymentMethodId) {
       await enqueueCardDetachment(transaction, previousId, clock.now());
     }
-    await retryUnpaidCharges(transaction, { userId }, clock.now());
+    for (const tripId of await retryUnpaidCharges(transaction, { userId }, clock.now())) {
+      await publishChargeChange(transaction, tripId);
+    }
   });
 }

@@ -6,6 +6,7 @@ import type { ChargeResult, PaymentGateway } from '../../gateways/paymentGateway
 import { processConcurrently } from '../../worker.js';
 import { lockUserIfPresent } from '../users/queries.js';
 import type { UserRow } from '../users/tables.js';
+import { publishChargeChange } from './chargeEvents.js';
 import { insertCharge, markChargeSuperseded } from './charges.js';
 import type { ChargeRow } from './tables.js';
 
@@ -101,6 +102,7 @@ async function recordChargeResult(
   if (isDeclined && charge.kind !== 'tip') {
     await retryAfterAccountChange(transaction, charge, user, now);
   }
+  await publishChargeChange(transaction, charge.tripId);
 }
 
 /** Sends the pending charges that are due. No row is locked while the processor is called. */

@@ -18,7 +18,7 @@ function rejectInvalidImage(): never {
   const message = 'must be a complete JPEG, PNG or WebP image';
   throw new ProblemError(400, 'invalid_image', `file ${message}`, {
     errors: [{ field: 'file', message }],
-    userMessage: "That file isn't a photo we can read.",
+    userMessage: 'That file isn’t a photo we can read.',
   });
 }
 

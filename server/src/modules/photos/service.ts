@@ -35,7 +35,7 @@ async function assertTripOwner(db: Database, userId: string, tripId: string): Pr
     .select('id')
     .where('id', '=', tripId)
     .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Trip', tripId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('trip', tripId));
 }
 
 async function assertBelowPhotoLimit(db: Database, tripId: string): Promise<void> {
@@ -123,6 +123,6 @@ export async function readPhotoFile(
     .select('photos.id')
     .where('photos.id', '=', photoId)
     .where('trips.userId', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Photo', photoId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('photo', photoId));
   return photoStorage.readFile(userId, getFileName(photoId, variant));
 }

@@ -10,7 +10,7 @@ export async function readUser(db: Database, userId: string): Promise<User> {
     .select(['id', 'email', 'name', 'phone', 'birthDate', 'tier', 'createdAt'])
     .select(['paymentMethodId', 'cardBrand', 'cardLast4'])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('user', userId));
   return {
     ...row,
     authSubject: row.id,
@@ -38,7 +38,7 @@ export function lockUserIfPresent(
 export async function lockUser(transaction: DatabaseTransaction, userId: string): Promise<UserRow> {
   const user = await lockUserIfPresent(transaction, userId);
   if (!user) {
-    throw createNotFoundError('User', userId);
+    throw createNotFoundError('user', userId);
   }
   return user;
 }
@@ -53,5 +53,5 @@ export async function updateUser(
     .set(changes)
     .where('id', '=', userId)
     .returning('id')
-    .executeTakeFirstOrThrow(() => createNotFoundError('User', userId));
+    .executeTakeFirstOrThrow(() => createNotFoundError('user', userId));
 }

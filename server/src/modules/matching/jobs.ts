@@ -1,3 +1,0 @@
-import type { Job } from '../../worker.js';
-
-export const matchingJobs: Job[] = [];
