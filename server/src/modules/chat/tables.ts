@@ -1,7 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
 
-import type { NotificationTables } from '../notifications/tables.js';
-
 export const SENDER_ROLES = ['explorer', 'guide', 'system'] as const;
 
 interface MessageTable {
@@ -17,6 +15,6 @@ interface MessageTable {
 
 export type MessageRow = Selectable<MessageTable>;
 
-export interface ChatTables extends NotificationTables {
+export interface ChatTables {
   messages: MessageTable;
 }
