@@ -32,7 +32,7 @@ export function formatName(name: string): string {
   });
 }
 
-/** Agencies name many sites by a code alone, so "8H3" becomes "Campsite 8H3". */
+/** Agencies name many sites by a code alone, so "4Q7" becomes "Campsite 4Q7". */
 export function formatPlaceName(name: string, kind: PlaceKind): string {
   const isCode = /\d|^\p{L}$/u.test(name) && !/\p{L}{3}/u.test(name);
   return isCode ? `${KIND_LABELS[kind]} ${name}` : formatName(name);

@@ -1,12 +1,14 @@
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+
 import { z } from 'zod';
+
 import { ImportError } from './importError.js';
 import { parseJson, readTextChunks } from './readers/textFile.js';
 
 export const ENTITY_FIELDS = {
   places: {
-    required: ['name', 'kind'],
+    required: ['kind', 'name'],
     optional: [
       'sourceId',
       'lat',
@@ -21,7 +23,7 @@ export const ENTITY_FIELDS = {
     ],
   },
   'land-units': {
-    required: ['name', 'type', 'agency'],
+    required: ['type', 'name', 'agency'],
     optional: ['sourceId', 'authorizationMayBeRequired', 'lastVerifiedAt'],
   },
   roads: {

@@ -73,16 +73,18 @@ async function insertRows<Schema extends z.ZodObject>(
   for (const { rowNumber, fields, geometry } of rows) {
     const coordinates = listCoordinates(geometry);
     const invalidPosition = coordinates.find(isOutOfRange);
-    const usPosition = coordinates.find(isInUnitedStates);
     if (invalidPosition) {
       const reason = 'position out of range (lat and lon are swapped, or "crs" is not declared)';
       skippedRows.addRow(reason, rowNumber, [fields.name, invalidPosition]);
-    } else if (!usPosition) {
-      skippedRows.addRow('position outside the US', rowNumber, [fields.name, coordinates[0]]);
-    } else {
-      const record = createRecord(fields, geometry, usPosition);
-      records.push({ row_number: rowNumber, source_id: fields.sourceId, ...record });
+      continue;
     }
+    const usPosition = coordinates.find(isInUnitedStates);
+    if (!usPosition) {
+      skippedRows.addRow('position outside the US', rowNumber, [fields.name, coordinates[0]]);
+      continue;
+    }
+    const record = createRecord(fields, geometry, usPosition);
+    records.push({ row_number: rowNumber, source_id: fields.sourceId, ...record });
   }
   await sql`
     INSERT INTO staged_rows

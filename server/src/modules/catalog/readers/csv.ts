@@ -1,6 +1,8 @@
 import { Readable } from 'node:stream';
+
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
+
 import { ImportError } from '../importError.js';
 import type { Manifest } from '../manifest.js';
 import { normalizeKey, normalizeValue } from '../text.js';

@@ -1,7 +1,9 @@
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
+
 import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
 import { z } from 'zod';
+
 import { ImportError } from '../importError.js';
 import type { Manifest } from '../manifest.js';
 import { formatValue } from '../text.js';
@@ -11,6 +13,14 @@ import { parseJson, readTextChunks, type ReadProgressListener } from './textFile
 
 /** Prefixes each line of an RFC 8142 GeoJSON text sequence. */
 const RECORD_SEPARATOR = '\u001e';
+
+const COLLECTION_MEMBER_PATHS = [
+  '$.type',
+  '$.crs',
+  // ArcGIS sets one of these on an export that holds only the first page of a layer.
+  '$.exceededTransferLimit',
+  '$.properties.exceededTransferLimit',
+];
 
 const featureSchema = z.object({
   type: z.literal('Feature'),
@@ -29,25 +39,17 @@ const crsNameSchema = z.union([
 
 interface NumberedValue {
   rowNumber: number;
+  key?: string | number;
   value: unknown;
 }
 
 export async function openGeoJsonFile({ file, columnMappings }: Manifest): Promise<SourceFile> {
-  const type = await findJsonValue(file, '$.type');
-  if (type !== 'FeatureCollection') {
-    throw new ImportError(
-      `${file} must have the type "FeatureCollection", received ${formatValue(type)}; ` +
-        'a file with one Feature per line needs the extension .ndjson',
-    );
-  }
-  // `crs` may follow the features, so it is read in a pass of its own.
-  const crs = await findJsonValue(file, '$.crs');
   return {
     rowUnit: 'feature',
-    declaredCrs: crsNameSchema.catch(JSON.stringify(crs)).parse(crs),
+    declaredCrs: await readCollectionCrs(file),
     decimalSeparators: ['.'],
     readRows: (onProgress) =>
-      readFeatureRows(readJsonValues(file, '$.features.*', onProgress), columnMappings),
+      readFeatureRows(readJsonValues(file, ['$.features.*'], onProgress), columnMappings),
   };
 }
 
@@ -60,24 +62,44 @@ export function openGeoJsonLinesFile({ file, columnMappings }: Manifest): Source
   };
 }
 
-async function findJsonValue(filePath: string, jsonPath: string): Promise<unknown> {
-  for await (const { value } of readJsonValues(filePath, jsonPath)) {
-    return value;
+/** Validates the collection's own members in a separate pass, because they may follow its features. */
+async function readCollectionCrs(filePath: string): Promise<string | null> {
+  let crsName: string | null = null;
+  let type: unknown;
+  for await (const { key, value } of readJsonValues(filePath, COLLECTION_MEMBER_PATHS)) {
+    if (key === 'crs') {
+      crsName = crsNameSchema.catch(JSON.stringify(value)).parse(value);
+    } else if (key === 'type') {
+      type = value;
+      assertFeatureCollection(filePath, type);
+    } else if (value === true) {
+      throw new ImportError(`${filePath} is truncated: the server that exported it set ${key}`);
+    }
   }
-  return null;
+  assertFeatureCollection(filePath, type);
+  return crsName;
+}
+
+function assertFeatureCollection(filePath: string, type: unknown): void {
+  if (type !== 'FeatureCollection') {
+    throw new ImportError(
+      `${filePath} must have the type "FeatureCollection", received ${formatValue(type)}; ` +
+        'a file with one Feature per line needs the extension .ndjson',
+    );
+  }
 }
 
 async function* readJsonValues(
   filePath: string,
-  jsonPath: string,
+  jsonPaths: string[],
   onProgress?: ReadProgressListener,
 ): AsyncGenerator<NumberedValue> {
-  const parser = new JSONParser({ paths: [jsonPath], keepStack: false });
+  const parser = new JSONParser({ paths: jsonPaths, keepStack: false });
   const parsedValues: NumberedValue[] = [];
   let rowNumber = 0;
-  parser.onValue = ({ value }): void => {
+  parser.onValue = ({ key, value }): void => {
     rowNumber += 1;
-    parsedValues.push({ rowNumber, value });
+    parsedValues.push({ rowNumber, key, value });
   };
 
   try {

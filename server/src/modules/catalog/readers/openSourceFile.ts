@@ -1,4 +1,5 @@
 import path from 'node:path';
+
 import { ImportError } from '../importError.js';
 import type { Manifest } from '../manifest.js';
 import { openCsvFile } from './csv.js';

@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
+
 import { ImportError } from '../importError.js';
 
 /** Receives the fraction of a file, from 0 to 1, that has been read. */
