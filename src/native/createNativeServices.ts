@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import type { AppServices } from '../services/appServices';
 import { nativeLinkService } from './links';
 import { createNativeLocationService } from './location';
@@ -23,6 +24,8 @@ export function createNativeServices(configuredApiUrl: string): AppServices {
     links: nativeLinkService,
     share: nativeShareService,
     notifications: createNativeNotificationService(),
+    applyColorScheme: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     DateTimePicker: NativeDateTimePicker,
     CardFormView: NativeCardFormView,
   };

@@ -1,0 +1,52 @@
+/**
+ * Replaces Node's globals with those of the phone. Import this file first, before any module that
+ * reads a global as it loads.
+ */
+import './nativeModules';
+
+const ABSENT_GLOBALS = [
+  'BroadcastChannel',
+  'Buffer',
+  'CloseEvent',
+  'crypto',
+  'DOMException',
+  'MessageChannel',
+  'MessageEvent',
+  'ReadableStream',
+  'structuredClone',
+  'TextDecoder',
+];
+
+/** React Native's setup keeps an existing value of these globals. */
+const REPLACED_GLOBALS = ['fetch', 'Headers', 'navigator', 'Request', 'Response'];
+
+const ABSENT_INTL_CLASSES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
+for (const name of [...ABSENT_GLOBALS, ...REPLACED_GLOBALS]) {
+  Reflect.deleteProperty(globalThis, name);
+}
+for (const name of ABSENT_INTL_CLASSES) {
+  Reflect.deleteProperty(Intl, name);
+}
+
+// Libraries read these to tell the New Architecture from a remote debugger.
+Object.assign(globalThis, { RN$Bridgeless: true, RN$registerCallableModule: jest.fn() });
+
+// The Jest preset skips these startup steps, which define WebSocket, URL, Request, Event and others.
+jest.requireActual('react-native/Libraries/Core/setUpXHR');
+jest.requireActual('react-native/Libraries/Core/setUpNavigator');
+jest.requireActual('react-native/src/private/setup/setUpDOM').default();
+
+/** Fails each request unless a test gives it another implementation. */
+export const fetchMock = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+
+// Loading React Native's Request class assigns the global fetch, so it has to happen first.
+jest.requireActual('react-native/Libraries/Network/fetch');
+globalThis.fetch = fetchMock;
