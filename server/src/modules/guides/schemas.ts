@@ -53,7 +53,7 @@ export function hasBothOrNoCoordinates({
   lat?: number | null;
   lon?: number | null;
 }): boolean {
-  return (typeof lat === 'number') === (typeof lon === 'number');
+  return typeof lat === typeof lon;
 }
 
 export const COORDINATE_PAIR_ISSUE = { path: ['lon'], error: 'lat and lon must be given together' };
