@@ -30,6 +30,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: './journeys' },
-    { name: 'screenshots', testDir: './screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: './screenshots',
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
+    },
   ],
 });

@@ -5,6 +5,8 @@ import type { Phone } from './Phone.ts';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../out/screenshots', import.meta.url));
 
+const SQUARE_CORNERS_CSS = 'body { border-radius: 0 !important }';
+
 /** Time for a transition to end, or for the map's tiles and labels to draw. */
 const SETTLE_DELAY_MS = 400;
 const MAP_SETTLE_DELAY_MS = 2500;
@@ -20,7 +22,11 @@ export class ScreenCapturer {
     const hasMap = (await this.page.locator('canvas').filter({ visible: true }).count()) > 0;
     await this.page.waitForTimeout(hasMap ? MAP_SETTLE_DELAY_MS : SETTLE_DELAY_MS);
     const clip = await this.page.locator('body').boundingBox();
-    await this.page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png`, clip });
+    await this.page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${name}.png`,
+      clip,
+      style: SQUARE_CORNERS_CSS,
+    });
     expect.soft(await this.findSeriousViolations(), `violations in ${name}`).toEqual([]);
   }
 
@@ -37,6 +43,7 @@ export class ScreenCapturer {
 
   private async findSeriousViolations() {
     const { violations } = await new AxeBuilder({ page: this.page })
+      .setLegacyMode()
       .exclude('#tools')
       .options({ resultTypes: ['violations'] })
       // A phone's screen reader scrolls a region without keyboard focus.

@@ -37,9 +37,7 @@ export function WelcomeScreen(): ReactElement {
         </AppText>
       </Column>
       <View style={styles.landscape}>
-        <View style={StyleSheet.absoluteFill}>
-          <Landscape />
-        </View>
+        <Landscape />
       </View>
       {/* The ground is dark in both themes. */}
       <ThemeContext value={themes.dark}>

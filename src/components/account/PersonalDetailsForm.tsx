@@ -54,7 +54,7 @@ export function PersonalDetailsForm({
           hint="Trailhail is for adults, 18 and up."
           placeholder="MM/DD/YYYY"
           inputMode="numeric"
-          autoComplete="birthdate-full"
+          textContentType="birthdate"
           enterKeyHint="done"
           onSubmitEditing={submission.submitForm}
         />

@@ -90,7 +90,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: radii.pill,
   },
   primary: { backgroundColor: colors.primary },
-  outline: { borderWidth: 1.5, borderColor: colors.divider },
+  outline: { borderWidth: 1, borderColor: colors.outline },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: TOUCH_TARGET_SIZE },
   disabled: { backgroundColor: colors.divider },

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { landscapeColors } from '../../styles/brand';
 import { useTheme } from '../../styles/theme';
+
+const CANVAS = {
+  width: '100%',
+  height: '100%',
+  viewBox: '0 0 390 340',
+  style: StyleSheet.absoluteFill,
+};
 
 const RIDGE_PATHS = [
   'M0 148L72 70L132 146L204 66L262 134L334 48L390 130V340H0Z',
@@ -28,23 +36,23 @@ function buildTreePath({ x, y, height }: (typeof TREES)[number]): string {
   return `${lowerTier}M${x - upperHalfWidth} ${upperY}L${x} ${y - height}L${x + upperHalfWidth} ${upperY}Z`;
 }
 
-/** The brand's mountain range on a transparent sky. It fills its parent, anchored at the bottom. */
+/** The brand's mountain range on a transparent sky. A short parent crops it behind the ground. */
 export function Landscape(): ReactElement {
   const { sun, ridges, ground } = landscapeColors[useTheme().scheme];
   return (
-    <Svg
-      aria-hidden
-      width="100%"
-      height="100%"
-      viewBox="0 0 390 340"
-      preserveAspectRatio="xMidYMax slice"
-    >
-      <Circle cx={286} cy={58} r={44} fill={sun} />
-      {RIDGE_PATHS.map((path, index) => (
-        <Path key={path} d={path} fill={ridges[index]} />
-      ))}
-      <Path d={TREES.map(buildTreePath).join('')} fill={ground} />
-      <Path d={GROUND_PATH} fill={ground} />
-    </Svg>
+    <View aria-hidden style={styles.container}>
+      <Svg {...CANVAS} preserveAspectRatio="xMidYMin slice">
+        <Circle cx={286} cy={58} r={44} fill={sun} />
+        {RIDGE_PATHS.map((path, index) => (
+          <Path key={path} d={path} fill={ridges[index]} />
+        ))}
+      </Svg>
+      <Svg {...CANVAS} preserveAspectRatio="xMidYMax slice">
+        <Path d={TREES.map(buildTreePath).join('')} fill={ground} />
+        <Path d={GROUND_PATH} fill={ground} />
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { flex: 1 } });
