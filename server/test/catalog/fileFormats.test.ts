@@ -59,6 +59,7 @@ describe('CSV', () => {
     ],
     ['is truncated or is not valid CSV', `${CSV}"Deer Cr`],
     ['is not UTF-8 text', Buffer.from(CSV, 'latin1')],
+    ['Invalid Closing Quote', CSV.replace('Cañon', '"Cañon').replace('Elk Park', '"Elk Park"')],
     ['has no header row', ''],
     ['ambiguous between 1250 and 1.25', SEMICOLON_CSV.replace('2.5', '1,250')],
   ])('fails with "%s"', async (expectedMessage, csv) => {

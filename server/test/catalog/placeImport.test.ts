@@ -41,9 +41,12 @@ describe('mappings', () => {
     expect(await importPlace(fields)).toMatchObject(fields);
   });
 
-  it.each(['Campground', ' CAMPGROUND '])('translates the value "%s"', async (kind) => {
-    expect(await importPlace({ kind }, { valueMappings })).toMatchObject({ kind: 'campsite' });
-  });
+  it.each(['Campground', ' CAMPGROUND ', 'Campground.'])(
+    'translates the value "%s"',
+    async (kind) => {
+      expect(await importPlace({ kind }, { valueMappings })).toMatchObject({ kind: 'campsite' });
+    },
+  );
 
   it.each([null, ' ', 'Picnic Area', 'constructor'])(
     'gives the value %j its default',
@@ -96,6 +99,10 @@ describe('mappings', () => {
 
   it.each([' ', 'N/A', '<Null>'])('stores the text %j as null', async (trailMiles) => {
     expect(await importPlace({ trailMiles })).toMatchObject({ trailMiles: null });
+  });
+
+  it('drops a ratingCount without a rating', async () => {
+    expect(await importPlace({ ratingCount: 12 })).toMatchObject({ rating: 0, ratingCount: 0 });
   });
 
   it('keeps quotes and backslashes in a name', async () => {

@@ -6,7 +6,7 @@ import { LAND_TYPES } from '../places/tables.js';
 import { formatName } from './displayName.js';
 import { booleanSchema, createEnumSchema, dateSchema, textSchema } from './fieldSchemas.js';
 import type { ImportContext } from './importContext.js';
-import { prepareLandUnitJoin } from './landUnitLookup.js';
+import { createLandUnitMatches } from './landUnitLookup.js';
 import { mergeImportedRows } from './merge.js';
 import { stageRows } from './staging.js';
 import type { ImportCounts, NamedRow } from './summary.js';
@@ -124,14 +124,17 @@ async function createChangedAreas({ trx, manifest }: ImportContext): Promise<voi
 
 async function reassignPlaces({ trx, onProgress }: ImportContext): Promise<void> {
   onProgress({ phase: 'assigning places', readFraction: 1 });
-  const landUnitJoin = await prepareLandUnitJoin(trx, 'changed_areas');
   await sql`
-    WITH place AS (
-      SELECT DISTINCT places.id, places.geometry, places.land_unit_id
-      FROM changed_areas JOIN places ON ST_Intersects(changed_areas.geometry, places.geometry)
-    )
-    UPDATE places SET land_unit_id = land_unit.id, land_type = land_unit.type
-    FROM place ${landUnitJoin}
-    WHERE places.id = place.id AND place.land_unit_id IS DISTINCT FROM land_unit.id
+    CREATE TEMP TABLE affected_places ON COMMIT DROP AS
+    SELECT DISTINCT ON (places.id) places.id, places.geometry, land_unit_id AS previous_land_unit_id
+    FROM changed_areas JOIN places ON ST_Intersects(changed_areas.geometry, places.geometry);
+    ANALYZE affected_places;
+  `.execute(trx);
+  await createLandUnitMatches(trx, 'affected_places', 'id');
+  await sql`
+    UPDATE places SET land_unit_id = matches.land_unit_id, land_type = matches.land_type
+    FROM affected_places LEFT JOIN land_unit_matches AS matches USING (id)
+    WHERE places.id = affected_places.id
+      AND matches.land_unit_id IS DISTINCT FROM previous_land_unit_id
   `.execute(trx);
 }

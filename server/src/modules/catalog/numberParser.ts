@@ -29,6 +29,10 @@ export function parseNumberCandidates(
 
 /** A coordinate has no digit groups, so a comma in it is always the decimal separator. */
 export function parseCoordinate(text: string): number | null {
-  const decimalText = text.replace('\u2212', '-').replace(',', '.').replace(/ ?°$/, '');
+  const decimalText = text
+    .normalize('NFKC')
+    .replace('\u2212', '-')
+    .replace(',', '.')
+    .replace(/ ?°$/, '');
   return /^[+-]?\d+(\.\d*)?(e[+-]?\d+)?$/i.test(decimalText) ? Number(decimalText) : null;
 }

@@ -9,7 +9,7 @@ import { formatPlaceName } from './displayName.js';
 import { createEnumSchema, createNumberSchema, textSchema } from './fieldSchemas.js';
 import { LINE_TYPES } from './geometry.js';
 import type { ImportContext } from './importContext.js';
-import { prepareLandUnitJoin } from './landUnitLookup.js';
+import { createLandUnitMatches } from './landUnitLookup.js';
 import { mergeImportedRows } from './merge.js';
 import { stageRows } from './staging.js';
 import type { ImportCounts, NamedRow } from './summary.js';
@@ -94,7 +94,8 @@ async function stagePlaces(context: ImportContext): Promise<number> {
         activities: [...new Set(fields.activities ?? DEFAULT_ACTIVITIES[fields.kind])].sort(),
         photos: fields.photos ?? [],
         rating: fields.rating ?? 0,
-        rating_count: fields.ratingCount ?? 0,
+        // A count without a rating would be shown as zero stars.
+        rating_count: fields.rating ? (fields.ratingCount ?? 0) : 0,
         // Agency files write 0 for a length that was not measured.
         trail_miles: fields.trailMiles || null,
         elevation_gain_ft: fields.elevationGainFt,
@@ -138,7 +139,7 @@ async function skipDuplicatePlaces({ trx, skippedRows }: ImportContext): Promise
 
 async function createImportedRows({ trx, onProgress }: ImportContext): Promise<void> {
   onProgress({ phase: 'assigning land units', readFraction: 1 });
-  const landUnitJoin = await prepareLandUnitJoin(trx, 'staged_rows');
+  await createLandUnitMatches(trx, 'staged_rows', 'row_number');
   await sql`
     CREATE TEMP TABLE imported_rows ON COMMIT DROP AS
     SELECT coalesce(source_id, ${generatedSourceId}) AS source_id,
@@ -148,8 +149,10 @@ async function createImportedRows({ trx, onProgress }: ImportContext): Promise<v
         trail_miles,
         round((ST_Length(trail_geometry::geography) / ${sql.lit(METERS_PER_MILE)})::numeric, 2)
       ) AS trail_miles,
-      land_unit.id AS land_unit_id, land_unit.type AS land_type
-    FROM staged_rows AS place ${landUnitJoin};
+      land_unit_id, land_type
+    FROM staged_rows LEFT JOIN land_unit_matches USING (row_number);
+    -- Frees the disk space now; a dropped table keeps it until the commit.
+    TRUNCATE staged_rows;
     ANALYZE imported_rows;
   `.execute(trx);
 }

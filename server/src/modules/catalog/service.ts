@@ -74,7 +74,6 @@ async function prepareTransaction(trx: DatabaseTransaction): Promise<void> {
     SET LOCAL statement_timeout = 0;
     SET LOCAL idle_in_transaction_session_timeout = 0;
     SET LOCAL work_mem = '128MB';
-    SET LOCAL jit = off;
     SELECT pg_advisory_xact_lock(hashtext('catalog_import'));
   `.execute(trx);
 }

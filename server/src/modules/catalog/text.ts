@@ -12,8 +12,13 @@ const NULL_MARKERS = new Set([
   '<Null>',
 ]);
 
+const NORMALIZED_ASCII_PATTERN = /^[!-~]+(?: [!-~]+)*$/;
+
 /** Composes accents, drops zero-width characters and collapses whitespace and control characters. */
 export function normalizeText(text: string): string {
+  if (NORMALIZED_ASCII_PATTERN.test(text)) {
+    return text;
+  }
   return text
     .normalize('NFC')
     .replace(/[\u00ad\u200b\ufeff\p{Surrogate}]/gu, '')
@@ -21,10 +26,11 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
-/** Makes "Water Access", "water-access" and "WATER_ACCESS" equal. */
+/** Makes "Water Access", "water-access." and "WATER_ACCESS" equal. */
 export function normalizeKey(text: string): string {
-  return normalizeText(text)
+  return normalizeText(text.normalize('NFKC'))
     .toLowerCase()
+    .replace(/\.$/, '')
     .replace(/(?<=.)[ _-]+/g, '_');
 }
 

@@ -16,7 +16,8 @@ const PARSER_OPTIONS = {
   record_delimiter: ['\r\n', '\n', '\r'],
   // Title rows differ in length. assertCellCount checks the data rows.
   relax_column_count: true,
-  relax_quotes: true,
+  // Bounds the memory that an unclosed quote can consume.
+  max_record_size: 10_000_000,
   trim: true,
 } satisfies Options;
 
@@ -57,6 +58,8 @@ async function findHeader({ file, columnMappings }: Manifest): Promise<CsvHeader
       ...PARSER_OPTIONS,
       delimiter,
       to: MAX_HEADER_ROW_NUMBER,
+      // The chunk may end inside a quoted cell, and most delimiters that are tried are wrong.
+      relax_quotes: true,
       skip_records_with_error: true,
     }).map((columnNames, index) => ({ delimiter, rowNumber: index + 1, columnNames })),
   ).sort(
