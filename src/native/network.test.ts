@@ -1,21 +1,22 @@
+import '../../test/native/hermesGlobals';
 import { DeviceEventEmitter } from 'react-native';
 import { describePlatform } from '../../test/native/describePlatform';
-import { fetchMock } from '../../test/native/hermesGlobals';
+import { handleHttpRequest } from '../../test/native/nativeNetworking';
 import { createNativeNetworkService } from './network';
 
 jest.useFakeTimers();
-fetchMock.mockResolvedValue(new Response());
+handleHttpRequest.mockResolvedValue({ status: 200 });
 
 async function watchConnectivity() {
   const onChange = jest.fn();
   const unsubscribe = createNativeNetworkService('https://api.test').watchConnectivity(onChange);
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(10);
   return { onChange, unsubscribe };
 }
 
 async function emitNetworkState(state: { isConnected: boolean; isInternetReachable?: boolean }) {
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type: 'cellular', ...state });
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(10);
 }
 
 it('reports the current connectivity first', async () => {
@@ -57,13 +58,15 @@ describePlatform('ios', () => {
 
     await emitNetworkState({ isConnected: true });
 
-    expect(fetchMock.mock.calls.map(([url]) => url)).toEqual(['https://api.test/health']);
+    expect(handleHttpRequest.mock.calls.map(([{ url }]) => url)).toEqual([
+      expect.stringContaining('https://api.test/health'),
+    ]);
   });
 
   it('reports online while the first reachability request is pending', async () => {
     const { onChange } = await watchConnectivity();
     await emitNetworkState({ isConnected: false });
-    fetchMock.mockReturnValueOnce(new Promise(() => {}));
+    handleHttpRequest.mockReturnValueOnce(new Promise(() => {}));
 
     await emitNetworkState({ isConnected: true });
 
@@ -72,7 +75,7 @@ describePlatform('ios', () => {
 
   it('reports offline when the reachability request fails', async () => {
     const { onChange } = await watchConnectivity();
-    fetchMock.mockRejectedValueOnce(new TypeError('Network request failed'));
+    handleHttpRequest.mockRejectedValueOnce(new Error('The request timed out'));
 
     await emitNetworkState({ isConnected: true });
 
@@ -81,7 +84,7 @@ describePlatform('ios', () => {
 
   it('stays online when the server responds with 503', async () => {
     const { onChange } = await watchConnectivity();
-    fetchMock.mockResolvedValueOnce(new Response(null, { status: 503 }));
+    handleHttpRequest.mockResolvedValueOnce({ status: 503 });
 
     await emitNetworkState({ isConnected: true });
 

@@ -3,6 +3,7 @@
  * reads a global as it loads.
  */
 import './nativeModules';
+import './nativeNetworking';
 
 const ABSENT_GLOBALS = [
   'BroadcastChannel',
@@ -36,17 +37,10 @@ for (const name of ABSENT_INTL_CLASSES) {
   Reflect.deleteProperty(Intl, name);
 }
 
-// Libraries read these to tell the New Architecture from a remote debugger.
-Object.assign(globalThis, { RN$Bridgeless: true, RN$registerCallableModule: jest.fn() });
+// Without this global, react-native-get-random-values assumes a debugger and uses Math.random.
+Object.assign(globalThis, { nativeCallSyncHook: jest.fn() });
 
 // The Jest preset skips these startup steps, which define WebSocket, URL, Request, Event and others.
 jest.requireActual('react-native/Libraries/Core/setUpXHR');
 jest.requireActual('react-native/Libraries/Core/setUpNavigator');
 jest.requireActual('react-native/src/private/setup/setUpDOM').default();
-
-/** Fails each request unless a test gives it another implementation. */
-export const fetchMock = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
-
-// Loading React Native's Request class assigns the global fetch, so it has to happen first.
-jest.requireActual('react-native/Libraries/Network/fetch');
-globalThis.fetch = fetchMock;

@@ -9,7 +9,7 @@ function mockAsyncMethod(result?: unknown) {
   return jest.fn().mockResolvedValue(result);
 }
 
-function mockEventEmitterMethods() {
+export function mockEventEmitterMethods() {
   return { addListener: jest.fn(), removeListeners: jest.fn() };
 }
 
@@ -30,6 +30,8 @@ export const nativeModules = {
   },
   BlobModule: {
     getConstants: () => ({}),
+    createFromParts: jest.fn(),
+    addNetworkingHandler: jest.fn(),
     addWebSocketHandler: jest.fn(),
     removeWebSocketHandler: jest.fn(),
   },
