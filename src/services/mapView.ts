@@ -7,7 +7,8 @@ import type {
 import type { GeoJSON } from 'geojson';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 
-import type { MapCamera, MapPoint } from '../utils/mapCamera';
+import type { Coordinates } from '../utils/coordinates';
+import type { MapCamera } from '../utils/mapCamera';
 
 export interface MapViewHandle {
   moveCamera(camera: MapCamera, durationMs: number): void;
@@ -29,7 +30,7 @@ export interface MapViewProps {
 
 export interface MarkerViewProps {
   /** The child view is centered on this point. */
-  point: MapPoint;
+  point: Coordinates;
   zIndex: number;
   onPress?(): void;
   children: ReactElement;

@@ -1,13 +1,10 @@
-export interface MapPoint {
-  lat: number;
-  lon: number;
-}
+import type { Coordinates } from './coordinates';
 
 /** `west` is greater than `east` when the bounds cross the antimeridian. */
 export type MapBounds = [west: number, south: number, east: number, north: number];
 
 export interface MapCamera {
-  center: MapPoint;
+  center: Coordinates;
   zoom: number;
 }
 
@@ -60,7 +57,11 @@ function unprojectLatitude(y: number): number {
 }
 
 /** Returns the point that is drawn `offsetX` right of and `offsetY` below the center. */
-function getPointAtOffset({ center, zoom }: MapCamera, offsetX: number, offsetY: number): MapPoint {
+function getPointAtOffset(
+  { center, zoom }: MapCamera,
+  offsetX: number,
+  offsetY: number,
+): Coordinates {
   const worldSize = TILE_SIZE * 2 ** zoom;
   return {
     lat: unprojectLatitude(projectLatitude(center.lat) + offsetY / worldSize),
@@ -112,7 +113,7 @@ export function calculateVisibleBounds(camera: MapCamera, { width, height }: Map
 }
 
 /** Returns the bounds of `points`, which must lie within 180 degrees of the first. */
-export function calculateBounds(points: readonly MapPoint[]): MapBounds {
+export function calculateBounds(points: readonly Coordinates[]): MapBounds {
   const [firstPoint] = points;
   if (!firstPoint) {
     throw new RangeError('points must contain at least one point');
@@ -128,7 +129,11 @@ export function calculateBounds(points: readonly MapPoint[]): MapBounds {
 }
 
 /** Interpolates linearly; `fraction` is 0 at `start` and 1 at `end`. */
-export function interpolatePoint(start: MapPoint, end: MapPoint, fraction: number): MapPoint {
+export function interpolatePoint(
+  start: Coordinates,
+  end: Coordinates,
+  fraction: number,
+): Coordinates {
   return {
     lat: start.lat + (end.lat - start.lat) * fraction,
     lon: wrapLongitude(start.lon + wrapLongitude(end.lon - start.lon) * fraction),

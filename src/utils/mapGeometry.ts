@@ -1,16 +1,17 @@
-import type { MapPoint } from './mapCamera';
+import type { FeatureCollection, Polygon } from 'geojson';
+import type { Coordinates } from './coordinates';
 
 const EARTH_RADIUS_MI = 3958.8;
 const CIRCLE_SEGMENT_COUNT = 128;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Converts a point to GeoJSON's coordinate order. */
-export function toPosition({ lat, lon }: MapPoint): [lon: number, lat: number] {
+export function toPosition({ lat, lon }: Coordinates): [lon: number, lat: number] {
   return [lon, lat];
 }
 
 /** Returns a closed ring of the points that are `radiusMi` from `center` on the sphere. */
-export function createCirclePoints(center: MapPoint, radiusMi: number): MapPoint[] {
+export function createCirclePoints(center: Coordinates, radiusMi: number): Coordinates[] {
   const angularRadius = radiusMi / EARTH_RADIUS_MI;
   const centerLat = center.lat * RADIANS_PER_DEGREE;
 
@@ -26,4 +27,23 @@ export function createCirclePoints(center: MapPoint, radiusMi: number): MapPoint
     );
     return { lat: lat / RADIANS_PER_DEGREE, lon: center.lon + lonOffset / RADIANS_PER_DEGREE };
   });
+}
+
+/** Returns evenly spaced circles up to `radiusMi`. Their `index` property counts outward. */
+export function createConcentricCircles(
+  center: Coordinates,
+  radiusMi: number,
+  circleCount: number,
+): FeatureCollection<Polygon> {
+  return {
+    type: 'FeatureCollection',
+    features: Array.from({ length: circleCount }, (_, index) => {
+      const points = createCirclePoints(center, (radiusMi * (index + 1)) / circleCount);
+      return {
+        type: 'Feature',
+        properties: { index },
+        geometry: { type: 'Polygon', coordinates: [points.map(toPosition)] },
+      };
+    }),
+  };
 }
