@@ -3,6 +3,7 @@ import { App } from '../src/App';
 import { navigationRef } from '../src/lib/navigationRef';
 import { writeSession } from '../src/stores/sessionPersistence';
 import { useSessionStore } from '../src/stores/sessionStore';
+import { useThemeStore } from '../src/stores/themeStore';
 import { createFakeServices } from './fakes/createFakeServices';
 import { createSessionFixture } from './fixtures/userFixture';
 
@@ -60,5 +61,6 @@ export async function renderScreen(name: string, { params = undefined, ...option
 /** Remounts the app on the same stored values. A new storage object makes the queues reload. */
 export function restartApp(services) {
   screen.unmount();
+  useThemeStore.setState(useThemeStore.getInitialState());
   return mountApp({ ...services, storage: { ...services.storage } });
 }

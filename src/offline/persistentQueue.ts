@@ -54,8 +54,13 @@ export class PersistentQueue<Item extends QueueItem> {
     return change;
   }
 
+  /** Also waits for changes that are made in the meantime. */
   async waitForStorage(): Promise<void> {
-    await this.storageOperations;
+    let awaitedOperations;
+    while (awaitedOperations !== this.storageOperations) {
+      awaitedOperations = this.storageOperations;
+      await awaitedOperations;
+    }
   }
 
   private publishItems(items: Item[]): void {

@@ -29,10 +29,9 @@ function CardFormSkeleton(): ReactElement {
 interface HostedCardFormProps {
   setup: CardSetup;
   onReturn(): void;
-  onRestart(): void;
 }
 
-function HostedCardForm({ setup, onReturn, onRestart }: HostedCardFormProps): ReactElement {
+function HostedCardForm({ setup, onReturn }: HostedCardFormProps): ReactElement {
   const styles = useStyles();
   const { CardFormView } = useServices();
   // Following a later theme change would reload the form and erase its input.
@@ -44,7 +43,7 @@ function HostedCardForm({ setup, onReturn, onRestart }: HostedCardFormProps): Re
         icon="credit-card-off-outline"
         title="Couldn’t load the card form"
         message="Check your signal and try again."
-        action={{ label: 'Retry', onPress: onRestart }}
+        action={{ label: 'Retry', onPress: () => setLoadStatus('loading') }}
       />
     );
   }
@@ -92,13 +91,7 @@ export function CardSetupPanel({ onSaved }: { onSaved?(): void }): ReactElement 
   }
   return (
     <QueryBoundary query={setupQuery} subject="the card form" skeleton={<CardFormSkeleton />}>
-      {(setup) => (
-        <HostedCardForm
-          setup={setup}
-          onReturn={() => confirmation.mutate(setup.id)}
-          onRestart={restartSetup}
-        />
-      )}
+      {(setup) => <HostedCardForm setup={setup} onReturn={() => confirmation.mutate(setup.id)} />}
     </QueryBoundary>
   );
 }

@@ -1,0 +1,22 @@
+import { completeSosHold } from '../support/emergencySteps.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+test('emergency', async ({ page, phone, screens }) => {
+  await phone.selectSetting('Location', 'denied');
+  await phone.signInAsReturningExplorer();
+  await phone.pressButton('SOS');
+  await screens.captureState('emergency-permission-denied');
+
+  await phone.selectSetting('Location', 'granted');
+  await screens.captureVariants('emergency');
+
+  await phone.setOffline(true);
+  await screens.captureState('emergency-offline');
+
+  await completeSosHold(page);
+  await screens.captureState('emergency-queued');
+
+  await phone.setOffline(false);
+  await expect(phone.getText('Alert delivered')).toBeVisible();
+  await screens.captureVariants('emergency-delivered');
+});

@@ -1,0 +1,90 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
+import { createPositionFixture, createUserFixture } from '../../test/fixtures/userFixture';
+import { fillField, pressButton } from '../../test/interactions';
+import { renderScreen, restartApp } from '../../test/renderApp';
+
+function renderProfile(options = {}) {
+  return renderScreen('Tabs', { params: { screen: 'Profile' }, ...options });
+}
+
+async function signOut() {
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+}
+
+it.each(['Dana Ortiz', '(719) 555-0142', 'July 4, 1990', 'Visa 4242', 'Tier 1 of 3'])(
+  'shows %s',
+  async (text) => {
+    await renderProfile();
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
+
+it('shows the edited name after saving', async () => {
+  await renderProfile({ routes: { 'PATCH /me': createUserFixture({ name: 'Dana Lee' }) } });
+  await pressButton('Edit details');
+  await fillField('Full name', 'Dana Lee');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Dana Lee')).toBeOnTheScreen();
+});
+
+it('asks before discarding edited details', async () => {
+  await renderProfile();
+  await pressButton('Edit details');
+  await fillField('Full name', 'Dana Lee');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+it('restores the theme after a restart', async () => {
+  const services = await renderProfile();
+  fireEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  await restartApp(services);
+
+  expect(services.applyColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+it('keeps the session token out of unencrypted storage', async () => {
+  const { storage } = await renderProfile();
+
+  expect([...storage.values.values()].join()).not.toContain('session-token');
+});
+
+it("erases the user's stored data on sign-out, offline too", async () => {
+  const { storage, secureStorage } = await renderProfile({
+    position: createPositionFixture(),
+    isOnline: false,
+  });
+
+  await signOut();
+
+  await waitFor(() => expect(JSON.stringify([...storage.values])).not.toContain('user-1'));
+  expect(secureStorage.values.size).toBe(0);
+});
+
+it('revokes the token on sign-out', async () => {
+  const { network } = await renderProfile();
+
+  await signOut();
+
+  await waitFor(() =>
+    expect(network.listRequests('POST /auth/logout')).toMatchObject([{ token: 'session-token' }]),
+  );
+});
+
+it('says why the server refused the deletion', async () => {
+  const refusal = createProblemResponse(409, { userMessage: 'Finish your trip first.' });
+  await renderProfile({ routes: { 'DELETE /me': refusal } });
+  await pressButton('Delete account');
+
+  await pressButton('Delete forever');
+
+  expect(await screen.findByText('Finish your trip first.')).toBeOnTheScreen();
+});
