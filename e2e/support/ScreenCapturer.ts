@@ -7,9 +7,7 @@ const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../out/screenshots', import.m
 
 const SQUARE_CORNERS_CSS = 'body { border-radius: 0 !important }';
 
-/** Time for a transition to end, or for the map's tiles and labels to draw. */
-const SETTLE_DELAY_MS = 400;
-const MAP_SETTLE_DELAY_MS = 2500;
+const TRANSITION_DURATION_MS = 400;
 
 /** Saves images of the phone's screen, and scans each one for accessibility violations. */
 export class ScreenCapturer {
@@ -19,8 +17,10 @@ export class ScreenCapturer {
   ) {}
 
   async captureState(name: string) {
-    const hasMap = (await this.page.locator('canvas').filter({ visible: true }).count()) > 0;
-    await this.page.waitForTimeout(hasMap ? MAP_SETTLE_DELAY_MS : SETTLE_DELAY_MS);
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
+    await expect(
+      this.page.locator('[data-testid=map-view]:not([data-idle=true]):visible'),
+    ).toHaveCount(0);
     const clip = await this.page.locator('body').boundingBox();
     await this.page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${name}.png`,
