@@ -12,7 +12,7 @@ it.each([
   expect(formatName(name)).toBe(expectedName);
 });
 
-it.each(['NCAR', 'deGroot LAKE'])('leaves %s unchanged', (name) => {
+it.each(['NCAR', 'CO-150', 'OR 126', 'deGroot LAKE'])('leaves %s unchanged', (name) => {
   expect(formatName(name)).toBe(name);
 });
 

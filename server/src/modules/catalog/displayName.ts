@@ -10,6 +10,8 @@ const KIND_LABELS: Record<PlaceKind, string> = {
 
 const MINOR_WORDS = new Set(['AND', 'AT', 'IN', 'OF', 'ON', 'THE', 'TO']);
 const ABBREVIATIONS = new Set(['CR', 'DR', 'FT', 'JR', 'LK', 'MT', 'MTN', 'PT', 'RD', 'ST']);
+/** A route number, such as "CO-150" or a leading "OR 126", counts as one word. */
+const WORD_PATTERN = /(?:^[A-Z]{2} |[A-Z]{2}-)\d+|[\p{L}\d][\p{L}\d'’]*/gu;
 /** A code, a word without vowels (BLM), a Roman numeral or a common acronym. */
 const UPPERCASE_WORD_PATTERN =
   /\d|^([^AEIOUY]+|[IVX]+|ADA|ATV|KOA|NE|NRA|OHV|SE|US|USFS|WMA|YMCA)$/;
@@ -19,7 +21,7 @@ export function formatName(name: string): string {
   if (/\p{Ll}/u.test(name) || name.length <= 4) {
     return name;
   }
-  return name.replace(/[\p{L}\d][\p{L}\d'’]*/gu, (word: string, offset: number) => {
+  return name.replace(WORD_PATTERN, (word: string, offset: number) => {
     if (offset > 0 && MINOR_WORDS.has(word)) {
       return word.toLowerCase();
     }

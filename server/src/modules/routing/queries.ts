@@ -6,8 +6,13 @@ import type { Coordinates } from './distance.js';
 import { createBoundingBoxSql, createPointSql } from './geometrySql.js';
 
 const SNAP_CANDIDATE_COUNT = 16;
-/** Roads of every class are loaded first within this distance of either end of a route. */
-const LOCAL_ROAD_RADIUS_M = 5000;
+/** Within `nearRadiusM` of a route's end, a tier's roads usually reach the tier above. */
+const ROAD_TIERS = [
+  { hasClass: sql`road_class = 'highway'`, nearRadiusM: 40_000 },
+  { hasClass: sql`road_class = 'primary'`, nearRadiusM: 40_000 },
+  { hasClass: sql`road_class = 'secondary'`, nearRadiusM: 15_000 },
+  { hasClass: sql`road_class IN ('local', 'track')`, nearRadiusM: 5000 },
+];
 // Stored vertices and edges have positive IDs.
 const ORIGIN_VERTEX_ID = -1;
 const DESTINATION_VERTEX_ID = -2;
@@ -105,24 +110,32 @@ export async function findRoadPath(
   return rows[0];
 }
 
-/** Selects edges in order of importance, so that `maxEdgeCount` drops distant minor roads first. */
+/**
+ * Selects the edges near either end, then the rest of the bounding box from major to minor roads,
+ * so that `maxEdgeCount` drops the edges that a route is least likely to use.
+ */
 function createGraphSql(
   snapPoints: SnapPoints,
   { marginM, maxEdgeCount }: SearchLimits,
 ): RawBuilder<unknown> {
   const origin = createPointSql(snapPoints.origin);
   const destination = createPointSql(snapPoints.destination);
-  const isNearOrigin = sql`geometry && ${createBoundingBoxSql(origin, LOCAL_ROAD_RADIUS_M)}`;
-  const isNearDestination = sql`geometry && ${createBoundingBoxSql(destination, LOCAL_ROAD_RADIUS_M)}`;
   const searchBox = createBoundingBoxSql(sql`ST_MakeLine(${origin}, ${destination})`, marginM);
-  const isElsewhere = sql`geometry && ${searchBox} AND NOT (${isNearOrigin} OR ${isNearDestination})`;
+  const tiers = ROAD_TIERS.map(({ hasClass, nearRadiusM }) => {
+    const isNear = sql`(
+      geometry && ${createBoundingBoxSql(origin, nearRadiusM)}
+      OR geometry && ${createBoundingBoxSql(destination, nearRadiusM)}
+    )`;
+    return {
+      nearEdges: sql`road_edges WHERE ${hasClass} AND ${isNear}`,
+      farEdges: sql`road_edges WHERE ${hasClass} AND geometry && ${searchBox} AND NOT ${isNear}`,
+    };
+  });
 
   const edgeSets = [
     sql`(${createPartialEdgesSql(snapPoints)}) AS partial_edges`,
-    sql`road_edges WHERE ${isNearOrigin} OR ${isNearDestination}`,
-    sql`road_edges WHERE ${isElsewhere} AND road_class IN ('highway', 'primary')`,
-    sql`road_edges WHERE ${isElsewhere} AND road_class = 'secondary'`,
-    sql`road_edges WHERE ${isElsewhere} AND road_class IN ('local', 'track')`,
+    ...tiers.map((tier) => tier.nearEdges),
+    ...tiers.map((tier) => tier.farEdges),
   ];
   const selects = edgeSets.map(
     (edgeSet) => sql`

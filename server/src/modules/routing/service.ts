@@ -87,7 +87,7 @@ async function findPathInWideningBox(
 ): Promise<RoadPath | undefined> {
   for (const factor of WIDENING_FACTORS) {
     const path = await findRoadPath(db, snapPoints, {
-      marginM: factor * Math.max(MIN_MARGIN_M, straightDistanceM / 3),
+      marginM: factor * Math.max(MIN_MARGIN_M, straightDistanceM / 5),
       maxEdgeCount: factor * INITIAL_MAX_EDGE_COUNT,
     });
     if (path) {
