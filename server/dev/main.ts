@@ -45,7 +45,7 @@ await runCommand(async () => {
       sampleImageRouter,
     ]),
   });
-  await simulator.start(server.url, config.GUIDE_SIMULATOR);
+  simulator.start(server.url, config.GUIDE_SIMULATOR);
   console.log(`Trailhail API: ${server.url} (sent mail: ${server.url}/dev/mail)`);
 
   await waitForShutdownSignal();

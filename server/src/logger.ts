@@ -22,7 +22,20 @@ function serializeError(error: unknown): object {
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino(
-    { level, timestamp: stdTimeFunctions.isoTime, serializers: { err: serializeError } },
+    {
+      level,
+      timestamp: stdTimeFunctions.isoTime,
+      serializers: { err: serializeError },
+      hooks: {
+        // pino fills an absent message with the unfiltered `err.message`.
+        logMethod(args, log) {
+          const [fields, message] = args;
+          return typeof fields === 'object' && !message
+            ? log.call(this, fields, '')
+            : log.apply(this, args);
+        },
+      },
+    },
     destination,
   );
 }

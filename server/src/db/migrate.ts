@@ -2,12 +2,14 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type Migration, Migrator, sql } from 'kysely';
+import pg from 'pg';
 
 import { SetupError } from '../cli/runCommand.js';
 import type { Database } from './database.js';
 import { REQUIRED_EXTENSIONS } from './extensions.js';
 
 const MIGRATION_DIRECTORY = new URL('../../migrations/', import.meta.url);
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
 
 // Kysely's FileMigrationProvider imports from inside node_modules, where Vitest cannot load TypeScript.
 async function loadMigrations(): Promise<Record<string, Migration>> {
@@ -44,6 +46,9 @@ async function assertExtensionsAvailable(db: Database): Promise<void> {
 export async function migrateDatabase(db: Database): Promise<string[]> {
   await assertExtensionsAvailable(db);
   const { error, results = [] } = await createMigrator(db).migrateToLatest();
+  if (error instanceof pg.DatabaseError && error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE) {
+    throw new SetupError(`Cannot migrate (${error.message}). Name a superuser in DATABASE_URL.`);
+  }
   if (error) {
     throw error;
   }

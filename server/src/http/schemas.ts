@@ -39,8 +39,13 @@ export const instantInputSchema = z.iso
     'year must be between 1900 and 9999',
   );
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL raises an underflow error when it squares a value such as 1e-300. */
+function roundNearZero(degrees: number): number {
+  return Math.abs(degrees) < 1e-12 ? 0 : degrees;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(roundNearZero);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(roundNearZero);
 export const tierSchema = z.int().min(1).max(3);
 
 /** A number in a query string or path. Unlike `z.coerce`, it does not read blank text as 0. */

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { setUpTestApp } from './support/testApp.js';
+import { setUpTestApp } from '../support/testApp.js';
 
 const app = await setUpTestApp();
 
