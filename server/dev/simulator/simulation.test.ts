@@ -3,10 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { MINUTE_MS, SECOND_MS } from '../../src/clock.js';
-import { insertMessage } from '../../src/modules/chat/queries.js';
 import { calculateDistanceM } from '../../src/modules/routing/distance.js';
 import type { TripStatus } from '../../src/modules/trips/status.js';
-import { changeTrip } from '../../src/modules/trips/updates.js';
 import { replaceRoads } from '../../test/routing/roadFixture.js';
 import { getPositionNorthOfTrailhead, TRAILHEAD } from '../../test/support/guideFixture.js';
 import { setUpTripScenario, type TripClient } from '../../test/trips/tripScenario.js';
@@ -138,14 +136,10 @@ it('sends no point and does not arrive while paused', async () => {
 
 it('replies once to a message, across a restart', async () => {
   const trip = await createTripInStatus('guide_en_route');
-  await changeTrip(app, { id: trip.id }, (transaction, row, sentAt) =>
-    insertMessage(transaction, row, {
-      senderRole: 'explorer',
-      clientId: randomUUID(),
-      body: 'Where do I park?',
-      sentAt,
-    }),
-  );
+  await app.request('POST', `/trips/${trip.id}/messages`, {
+    token: trip.token,
+    body: { clientId: randomUUID(), body: 'Where do I park?' },
+  });
 
   await simulateFor(10 * SECOND_MS);
   restartSimulation();

@@ -1,11 +1,11 @@
 import type { DatabaseTransaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createValidationError, type FieldError, ProblemError } from '../../http/problem.js';
-import { createUnauthorizedError } from '../../middleware/guards.js';
 import { publishTripUpdate } from '../../realtime/events.js';
 import { UNKNOWN_REFERRAL_CODE_MESSAGE } from '../guides/service.js';
 import { startMatching } from '../matching/service.js';
 import { isPaymentBlocked } from '../payments/charges.js';
+import { lockUser } from '../users/queries.js';
 import type { UserRow } from '../users/tables.js';
 import { countTrips, findTripRow } from './queries.js';
 import type { TripRequest } from './requestSchemas.js';
@@ -91,12 +91,7 @@ export function createTrip(
 ): Promise<TripRow> {
   return db.transaction().execute(async (transaction) => {
     // The user's lock serializes their requests, so the checks below hold until the commit.
-    const user = await transaction
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', userId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => createUnauthorizedError());
+    const user = await lockUser(transaction, userId);
     const { clientId, scheduledFor } = request;
     const existingTrip = await findTripRow(transaction, { userId, clientId });
     if (existingTrip) {

@@ -1,6 +1,6 @@
 import type { DatabaseTransaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
-import type { Job } from '../../worker.js';
+import { type Job, processConcurrently } from '../../worker.js';
 import { processDeadline } from './deadlines.js';
 import type { TripRow } from './tables.js';
 
@@ -58,7 +58,10 @@ async function processDueTrips({ db, clock, logger }: Dependencies): Promise<voi
 
   // An idle instance polls with one transaction.
   if (await processNextTrip()) {
-    await Promise.all(Array.from({ length: CONCURRENT_TRANSACTION_COUNT }, processRemainingTrips));
+    await processConcurrently(
+      Array.from({ length: CONCURRENT_TRANSACTION_COUNT }),
+      processRemainingTrips,
+    );
   }
 }
 
