@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import type { StoreApi } from 'zustand';
+import { buildUserKey, readJson } from '../offline/storageKeys';
+import { useServices } from '../services/appServices';
+import { useUser } from './useUser';
+
+/** Keeps the user's `store` across restarts, and resets it on unmount. Mount it once per store. */
+export function useStorePersistence<State extends object>(
+  store: StoreApi<State>,
+  name: string,
+): void {
+  const { storage } = useServices();
+  const storageKey = buildUserKey(useUser().id, name);
+
+  useEffect(() => {
+    const initialState = store.getInitialState();
+    let isMounted = true;
+    void readJson<State>(storage, storageKey).then((storedState) => {
+      // A field that was set during the read is newer than its stored value.
+      const changedEntries = Object.entries(store.getState()).filter(
+        ([key, value]) => value !== initialState[key as keyof State],
+      );
+      if (isMounted && storedState) {
+        store.setState({ ...storedState, ...Object.fromEntries(changedEntries) });
+      }
+    });
+    const unsubscribe = store.subscribe((state) => {
+      void storage.setItem(storageKey, JSON.stringify(state));
+    });
+    return () => {
+      isMounted = false;
+      unsubscribe();
+      store.setState(initialState);
+    };
+  }, [store, storage, storageKey]);
+}
