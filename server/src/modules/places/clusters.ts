@@ -123,6 +123,7 @@ function selectPlacesAsCounts(range: CellRange, filters: PlaceFilters): RawBuild
     FROM places
     WHERE deleted_at IS NULL
       AND (${sql.join(boxConditions, sql` OR `)})
-      AND ${createFilterCondition(filters)}
+      -- IS TRUE avoids the search index, which would read the filter's matches nationwide.
+      AND (${createFilterCondition(filters)}) IS TRUE
   `;
 }

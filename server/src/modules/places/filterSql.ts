@@ -25,9 +25,11 @@ export function createFilterCondition({ activities, landTypes }: PlaceFilters): 
 
 /** Selects the rows of `place_cell_counts` that add up to the places that match `filters`. */
 export function createFacetCondition(filters: PlaceFilters): Condition {
-  return filters.activities.length + filters.landTypes.length === 0
-    ? sql`facet_id = 0`
-    : sql`facet_id IN (SELECT id FROM place_facets WHERE ${createFilterCondition(filters)})`;
+  if (filters.activities.length === 0 && filters.landTypes.length === 0) {
+    return sql`facet_id = 0`;
+  }
+  // IS TRUE makes the subquery a hash lookup. As a join, it can be scanned again for every row.
+  return sql`facet_id IN (SELECT id FROM place_facets WHERE ${createFilterCondition(filters)}) IS TRUE`;
 }
 
 /** For each group, some word of the name must start with one of the group's prefixes. */

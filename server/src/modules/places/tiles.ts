@@ -14,6 +14,7 @@ const TILE_EXTENT = 4096;
 const TILE_BUFFER = 64;
 const TILE_SIZE_POINTS = 512;
 
+const TOLERANCE_POINTS = 0.3;
 const MIN_LAND_UNIT_SIZE_POINTS = 2;
 const MIN_LABELED_SIZE_POINTS = 16;
 const MIN_TRAIL_ZOOM = 10;
@@ -38,17 +39,21 @@ export async function renderTile(db: Database, tile: Tile): Promise<Buffer> {
 
 function selectLayerFeatures({ z, x, y }: Tile): Record<string, RawBuilder<unknown>> {
   const tileDegrees = 360 / 2 ** z;
-  const envelope = sql`ST_TileEnvelope(${z}, ${x}, ${y})`;
+  const degreesPerPoint = tileDegrees / TILE_SIZE_POINTS;
+  const tileBox = sql`ST_TileEnvelope(${z}, ${x}, ${y})`;
   const bufferDegrees = (tileDegrees * TILE_BUFFER) / TILE_EXTENT;
-  const clipBox = sql`ST_Expand(ST_Transform(${envelope}, 4326), ${bufferDegrees}::float8)`;
+  const clipBox = sql`ST_Expand(ST_Transform(${tileBox}, 4326), ${bufferDegrees}::float8)`;
 
-  // Clipping comes first, so that the vertices outside the tile are not projected.
+  // Clipping and simplification come first, so that fewer vertices are projected and validated.
   const clipToTile = (column: string): RawBuilder<unknown> => sql`ST_AsMVTGeom(
-    ST_Transform(ST_ClipByBox2D(${sql.ref(column)}, ${clipBox}), 3857),
-    ${envelope}, ${TILE_EXTENT}, ${TILE_BUFFER}
+    ST_Transform(
+      ST_Simplify(ST_ClipByBox2D(${sql.ref(column)}, ${clipBox}), ${TOLERANCE_POINTS * degreesPerPoint}, true),
+      3857
+    ),
+    ${tileBox}, ${TILE_EXTENT}, ${TILE_BUFFER}
   ) AS geometry`;
   const getMinArea = (sizePoints: number): number =>
-    ((sizePoints / TILE_SIZE_POINTS) * tileDegrees * METERS_PER_DEGREE) ** 2;
+    (sizePoints * degreesPerPoint * METERS_PER_DEGREE) ** 2;
   const roadClasses = Object.entries(MIN_ZOOM_BY_ROAD_CLASS)
     .filter(([, minZoom]) => z >= minZoom)
     .map(([roadClass]) => roadClass);
@@ -57,12 +62,12 @@ function selectLayerFeatures({ z, x, y }: Tile): Record<string, RawBuilder<unkno
     land_units: sql`
       SELECT name, type AS "landType", ${clipToTile(getLandUnitColumn(z))}
       FROM land_units
-      WHERE geometry && ${clipBox} AND deleted_at IS NULL
+      WHERE envelope && ${clipBox} AND deleted_at IS NULL
         AND area >= ${getMinArea(MIN_LAND_UNIT_SIZE_POINTS)}`,
     land_unit_labels: sql`
       SELECT name, type AS "landType", round(area / 1e6)::integer AS "areaKm2", ${clipToTile('label_point')}
       FROM land_units
-      WHERE geometry && ${clipBox} AND label_point && ${clipBox} AND deleted_at IS NULL
+      WHERE envelope && ${clipBox} AND label_point && ${clipBox} AND deleted_at IS NULL
         AND area >= ${getMinArea(MIN_LABELED_SIZE_POINTS)}`,
     roads: sql`
       SELECT name, road_class::text AS "roadClass", ${clipToTile('geometry')}
