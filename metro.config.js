@@ -20,5 +20,7 @@ function createDirectoryPattern(directory) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines API_URL, so a cached transform is valid only for the same address.
+  cacheVersion: process.env.API_URL ?? 'development',
   resolver: { blockList: EXCLUDED_DIRECTORIES.map(createDirectoryPattern) },
 });

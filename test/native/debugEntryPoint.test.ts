@@ -13,7 +13,7 @@ function setBundleUrl(scriptURL: string) {
 it('shows the Welcome screen on the first launch', async () => {
   setBundleUrl('http://localhost:8081/dev/index.bundle');
 
-  renderEntryPoint(() => require('../../dev/index'));
+  renderEntryPoint('dev/index.js');
 
   expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
 });

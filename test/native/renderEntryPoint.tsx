@@ -1,14 +1,17 @@
 import './hermesGlobals';
 import { render } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, type ComponentProvider } from 'react-native';
 
-/** Runs `loadEntryPoint` and renders the component that it registers as "Trailhail". */
-export function renderEntryPoint(loadEntryPoint: () => void) {
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+const providerByAppName = new Map<string, ComponentProvider>();
 
-  loadEntryPoint();
+jest.spyOn(AppRegistry, 'registerComponent').mockImplementation((appName, provider) => {
+  providerByAppName.set(appName, provider);
+  return appName;
+});
 
-  expect(registerComponent).toHaveBeenLastCalledWith('Trailhail', expect.any(Function));
-  const Root = registerComponent.mock.lastCall![1]();
+/** Loads `entryPath`, relative to the project root, and renders the component that it registers. */
+export function renderEntryPoint(entryPath: string) {
+  jest.requireActual(`../../${entryPath}`);
+  const Root = providerByAppName.get('Trailhail')!();
   render(<Root />);
 }

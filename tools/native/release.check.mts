@@ -15,7 +15,7 @@ const HERMES_HOST_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux
 const HERMES_COMPILER = `node_modules/hermes-compiler/hermesc/${HERMES_HOST_DIRECTORY}/hermesc`;
 const DEVELOPMENT_PATH_PATTERN = /^(server\/)?(dev|test|e2e|bench|tools)\/|\.test\.tsx?$/;
 
-/** Uses the same options as the release builds of Gradle and Xcode. */
+/** Uses the release options of Gradle and Xcode, except that it keeps Metro's cache. */
 async function buildBundle(platform: string, bundlePath: string, apiUrl: string): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   await runReactNativeCli(
@@ -25,7 +25,6 @@ async function buildBundle(platform: string, bundlePath: string, apiUrl: string)
       '--entry-file=index.js',
       '--dev=false',
       '--minify=false',
-      '--reset-cache',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
