@@ -124,8 +124,8 @@ describePlatform('ios', () => {
 
 describePlatform('android', () => {
   function deliverNetworkFix() {
-    const [, onFix] = geolocation.getCurrentPosition.mock.lastCall;
-    onFix(createFix({ accuracy: 900 }));
+    const [, onSuccess] = geolocation.getCurrentPosition.mock.lastCall;
+    onSuccess(createFix({ accuracy: 900 }));
   }
 
   it('falls back to low accuracy under the approximate-location permission', () => {

@@ -9,7 +9,7 @@ import { createPositionWatcher } from './positionWatcher';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 const NETWORK_FIX_DELAY_MS = 3 * SECOND_MS;
-const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
+const STALE_FIX_THRESHOLD_MS = 2 * MINUTE_MS;
 
 function toDevicePosition({ coords, timestamp }: GeolocationResponse): DevicePosition {
   return {
@@ -22,16 +22,16 @@ function toDevicePosition({ coords, timestamp }: GeolocationResponse): DevicePos
 
 /** iOS starts a watch with its cached fix, of any age. Android reports only new fixes. */
 function isStale({ locatedAt }: DevicePosition): boolean {
-  return Platform.OS === 'ios' && Date.now() - Date.parse(locatedAt) > MAX_FIX_AGE_MS;
+  return Platform.OS === 'ios' && Date.now() - Date.parse(locatedAt) > STALE_FIX_THRESHOLD_MS;
 }
 
 /** Android's high-accuracy watch uses only GPS, which gets no fix indoors. iOS combines sources. */
-function requestNetworkFix(onFix: (fix: GeolocationResponse) => void): void {
+function requestNetworkFix(onSuccess: (fix: GeolocationResponse) => void): void {
   if (Platform.OS === 'android') {
     // An error needs no handling, because the watch continues.
-    Geolocation.getCurrentPosition(onFix, () => {}, {
+    Geolocation.getCurrentPosition(onSuccess, () => {}, {
       enableHighAccuracy: false,
-      maximumAge: MAX_FIX_AGE_MS,
+      maximumAge: STALE_FIX_THRESHOLD_MS,
       timeout: FIX_TIMEOUT_MS,
     });
   }

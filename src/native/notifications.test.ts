@@ -118,7 +118,7 @@ describePlatform('android', () => {
     expect(getDisplayedNotification().android.pressAction.launchActivity).toBe('default');
   });
 
-  it('cancels one notification', async () => {
+  it('cancels only the notification with the given ID', async () => {
     await notifications.cancelNotification('reminder-1');
 
     expect(notifeeModule.cancelAllNotificationsWithIds.mock.lastCall[0]).toEqual(['reminder-1']);
