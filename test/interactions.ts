@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-/** Presses the last button called `name`, so a sheet's button wins over the screen's. */
-export async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)));
+/** Presses the last control called `name`, so a sheet's control wins over the screen's. */
+export async function pressControl(role: string, name: string | RegExp) {
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
 export async function fillField(label: string, text: string) {

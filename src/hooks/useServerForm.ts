@@ -11,7 +11,7 @@ import { ApiError } from '../lib/apiErrors';
 interface ServerFormOptions<Values, Result> {
   defaultValues: DefaultValues<Values>;
   sendValues(values: Values): Promise<Result>;
-  onSuccess(result: Result, values: Values): void;
+  onSuccess?(result: Result, values: Values): void;
 }
 
 export interface ServerForm<Values extends FieldValues> {

@@ -7,6 +7,8 @@ import { usePhotoUploads } from '../hooks/photos/usePhotoUploads';
 import { usePlaceSync } from '../hooks/places/usePlaceSync';
 import { useTripSync } from '../hooks/trips/useTripSync';
 import { useLocationTracking } from '../hooks/useLocationTracking';
+import { useStorePersistence } from '../hooks/useStorePersistence';
+import { useHikePlanStore } from '../stores/hikePlanStore';
 import { useSessionStage, useSessionStore } from '../stores/sessionStore';
 
 /** Also runs with an expired session, which can still raise an emergency alert. */
@@ -22,6 +24,7 @@ function SignedInTasks(): null {
   useTripNotifications();
   usePhotoUploads();
   usePlaceSync();
+  useStorePersistence(useHikePlanStore, 'hikePlans');
   return null;
 }
 

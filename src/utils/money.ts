@@ -10,6 +10,11 @@ export function formatCompactCents(amountCents: number): string {
   return formatCents(amountCents).replace(/\.00$/, '');
 }
 
+/** Formats as "$60/hr". */
+export function formatHourlyRate(rateCents: number): string {
+  return `${formatCompactCents(rateCents)}/hr`;
+}
+
 interface CardSummary {
   cardBrand: string | null;
   cardLast4: string | null;
