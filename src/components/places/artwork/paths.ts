@@ -1,0 +1,65 @@
+// Each path is about 100 units tall or 200 wide, and stands on its origin.
+
+export const CIRCLE = 'M-100 0A100 100 0 1 0 100 0A100 100 0 1 0 -100 0Z';
+export const CLOUD =
+  'M-90 0A22 22 0 0 1 -62 -28A36 36 0 0 1 4 -44A28 28 0 0 1 52 -26A26 26 0 0 1 90 0Z';
+export const BIRDS =
+  'M-100 -20Q-70 -34 -50 -8Q-30 -34 0 -24Q-30 -20 -50 6Q-70 -20 -100 -20ZM20 -62Q44 -74 60 -52Q76 -74 100 -66Q76 -62 60 -40Q44 -62 20 -62Z';
+
+export interface Mountain {
+  body: string;
+  shade: string;
+  snow?: string;
+}
+
+export const PEAK: Mountain = {
+  body: 'M-120 0L-62 -52L-48 -48L0 -100L30 -68L42 -72L120 0Z',
+  shade: 'M0 -100L30 -68L42 -72L120 0H22L4 -30L14 -50L-4 -72Z',
+  snow: 'M0 -100L26 -72L14 -76L6 -66L-4 -76L-14 -66L-17 -75L-28 -70Z',
+};
+export const DOUBLE_PEAK: Mountain = {
+  body: 'M-130 0L-46 -80L-20 -58L18 -100L60 -50L72 -54L130 0Z',
+  shade:
+    'M18 -100L60 -50L72 -54L130 0H44L22 -34L30 -56L14 -76ZM-46 -80L-20 -58L-50 -22L-42 -48L-50 -62Z',
+  snow: 'M18 -100L40 -74L29 -78L22 -68L13 -78L4 -70L3 -77L-7 -72ZM-46 -80L-31 -67L-40 -68L-46 -62L-51 -68L-61 -66Z',
+};
+export const MESA: Mountain = {
+  body: 'M-120 0L-58 -48L-52 -84H-24L-21 -74H-12L-10 -58H0L4 -94H38L45 -50L120 0Z',
+  shade: 'M24 -94H38L45 -50L120 0H40L26 -50ZM-32 -84H-24L-21 -74H-12L-10 -58L-26 -20L-30 -52Z',
+};
+
+export const PINE = 'M0 -100L15 -68H8L22 -40H13L28 -12H3V8H-3V-12H-28L-13 -40H-22L-8 -68H-15Z';
+
+export const TRAIL =
+  'M-76 0C-60 -26 22 -34 20 -48C18 -58 -36 -60 -32 -76C-29 -88 12 -90 14 -100H20C22 -86 -14 -84 -14 -76C-14 -68 54 -68 56 -48C58 -28 18 -22 16 0Z';
+
+export const SIGNPOST = {
+  post: 'M-4 -100L0 -104L4 -100V4H-4Z',
+  upperBoard: 'M-22 -94H32L44 -83L32 -72H-22Z',
+  lowerBoard: 'M22 -66V-44H-32L-44 -55L-32 -66Z',
+  lettering: 'M-14 -85H14V-81H-14ZM19 -85H28V-81H19ZM-28 -57H-19V-53H-28ZM-14 -57H14V-53H-14Z',
+};
+
+export const TENT = {
+  front: 'M-80 0Q-46 -36 -25 -84Q-4 -36 30 0Z',
+  side: 'M-25 -84Q8 -72 42 -76Q62 -36 94 -6L30 0Q-4 -36 -25 -84Z',
+  door: 'M-25 -56Q-18 -24 -4 0H-46Q-32 -24 -25 -56Z',
+};
+
+export const FLAME =
+  'M0 -100C10 -70 38 -58 38 -30C38 -10 20 0 0 0C-20 0 -38 -10 -38 -30C-38 -48 -24 -54 -20 -70C-8 -66 -2 -80 0 -100Z';
+export const LOGS = 'M-52 -8L54 16L50 30L-56 6ZM52 -8L56 6L-50 30L-54 16Z';
+
+export const CANOE = {
+  hull: 'M-100 -30Q-60 -16 0 -16Q60 -16 100 -30Q90 6 50 6H-50Q-90 6 -100 -30Z',
+  paddler:
+    'M-26 -14L-20 -54Q-8 -62 2 -52L4 -14ZM-20 -72A11 11 0 1 1 2 -72A11 11 0 1 1 -20 -72ZM-4 -54L26 -44L24 -36L-4 -42ZM34 -70L39 -68L16 -12L11 -14Z',
+};
+export const RIPPLES = 'M-70 0H70V5H-70ZM-44 20H56V25H-44ZM-52 40H20V45H-52ZM-14 60H30V65H-14Z';
+export const SHORE = 'M-100 0V-62C-50 -66 -10 -52 20 -34C44 -20 80 -18 100 0Z';
+
+export const CLIFF = 'M-160 0V-112L-70 -104L-30 -100H34L42 -90L24 -72L30 -56L12 -36L22 -16L14 0Z';
+export const HIKER = {
+  body: 'M-6 -78H10L12 -44L22 -22L21 2H11L12 -20L2 -36L-5 -20L-11 2H-21L-14 -24L-8 -46ZM-6 -90A10 10 0 1 1 14 -90A10 10 0 1 1 -6 -90ZM8 -76L30 -58L26 -52L6 -63ZM28 -68H32L38 2H34Z',
+  backpack: 'M-6 -80V-46H-22Q-27 -46 -27 -52V-68Q-27 -80 -16 -80Z',
+};
