@@ -24,6 +24,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
 
     CREATE INDEX guides_location_index ON guides USING gist (location);
+    -- The planner overrates ST_DWithin, and a parallel worker takes longer to start than the scan.
+    ALTER TABLE guides SET (parallel_workers = 0);
 
     CREATE TABLE favorites (
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import { type Coordinates, METERS_PER_MILE } from '../routing/distance.js';
 import { ASSIGNED_STATUSES } from '../trips/status.js';
@@ -6,7 +6,10 @@ import { ASSIGNED_STATUSES } from '../trips/status.js';
 /** The radius of Guides Nearby, and the reach of a referral guide or a chosen guide. */
 export const NEARBY_RADIUS_MI = 50;
 
-function buildGeography({ lat, lon }: Coordinates): RawBuilder<unknown> {
+/** Values, or references to the columns of an outer query that hold them. */
+export type SqlOperands<Values> = { [Key in keyof Values]: Values[Key] | Expression<Values[Key]> };
+
+function buildGeography({ lat, lon }: SqlOperands<Coordinates>): RawBuilder<unknown> {
   return sql`ST_MakePoint(${lon}, ${lat})::geography`;
 }
 
@@ -15,7 +18,10 @@ export function buildDistanceM(origin: Coordinates): RawBuilder<number | null> {
   return sql`ST_Distance(guides.location, ${buildGeography(origin)}, false)`;
 }
 
-export function buildIsWithin(origin: Coordinates, radiusMi: number): RawBuilder<boolean> {
+export function buildIsWithin(
+  origin: SqlOperands<Coordinates>,
+  radiusMi: number,
+): RawBuilder<boolean> {
   const radiusM = radiusMi * METERS_PER_MILE;
   return sql`ST_DWithin(guides.location, ${buildGeography(origin)}, ${radiusM}, false)`;
 }

@@ -4,7 +4,7 @@ import { describeJsonBody, describeJsonResponse, problemResponses } from '../../
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
 import { createRouter } from '../../http/router.js';
 import { explorerGuard, partnerGuard } from '../../middleware/guards.js';
-import { retryMatchingNearGuide } from '../matching/queries.js';
+import { retryMatchingNearGuide } from '../matching/retries.js';
 import {
   deleteFavorite,
   findGuideByReferralCode,

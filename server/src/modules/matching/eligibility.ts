@@ -2,7 +2,12 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { Tables } from '../../db/tables.js';
-import { buildIsWithin, isOnTrip, NEARBY_RADIUS_MI } from '../guides/expressions.js';
+import {
+  buildIsWithin,
+  isOnTrip,
+  NEARBY_RADIUS_MI,
+  type SqlOperands,
+} from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
 
 export const SEARCH_RADIUS_MI = 25;
@@ -43,7 +48,9 @@ type GuideQuery = SelectQueryBuilder<Tables, 'guides', object>;
  * The eligibility rule for a row of `guides`: null when the guide is eligible. A check that has
  * not passed reads `unavailable`, because explorers see this value.
  */
-function buildIneligibilityReason(criteria: MatchCriteria): RawBuilder<IneligibilityReason | null> {
+function buildIneligibilityReason(
+  criteria: SqlOperands<MatchCriteria>,
+): RawBuilder<IneligibilityReason | null> {
   const { userId, placeLat: lat, placeLon: lon, activity, maxRateCents } = criteria;
   return sql`CASE
     WHEN guides.background_check <> 'passed' OR NOT guides.is_available THEN 'unavailable'
@@ -57,19 +64,22 @@ function buildIneligibilityReason(criteria: MatchCriteria): RawBuilder<Ineligibi
 }
 
 /** Selects the guides within the search radius, and the referral and chosen guides at any distance. */
-function selectConsideredGuides(db: Database, criteria: MatchCriteria): GuideQuery {
+function selectConsideredGuides(db: Database, criteria: SqlOperands<MatchCriteria>): GuideQuery {
   const { placeLat: lat, placeLon: lon, referralGuideId, requestedGuideId } = criteria;
   return db
     .selectFrom('guides')
     .where((eb) =>
       eb.or([
         buildIsWithin({ lat, lon }, SEARCH_RADIUS_MI),
-        eb('guides.id', 'in', [referralGuideId, requestedGuideId]),
+        sql<boolean>`guides.id IN (${referralGuideId}, ${requestedGuideId})`,
       ]),
     );
 }
 
-export function selectEligibleGuides(db: Database, criteria: MatchCriteria): GuideQuery {
+export function selectEligibleGuides(
+  db: Database,
+  criteria: SqlOperands<MatchCriteria>,
+): GuideQuery {
   return selectConsideredGuides(db, criteria).where(buildIneligibilityReason(criteria), 'is', null);
 }
 

@@ -5,7 +5,7 @@ import type { TripRow } from '../trips/tables.js';
 import { changeTrip, transitionTrip } from '../trips/updates.js';
 import { checkEligibility } from './eligibility.js';
 import { findOffer, updatePendingOffer } from './queries.js';
-import { closePendingOffer, makeNextOffer } from './service.js';
+import { continueMatching } from './service.js';
 
 type OfferResponse<Result> = (
   transaction: DatabaseTransaction,
@@ -42,8 +42,7 @@ async function assignGuide(
 ): Promise<TripRow | ProblemError> {
   const { ineligibilityReason, baseRateCents } = await checkEligibility(transaction, trip, guideId);
   if (ineligibilityReason) {
-    await closePendingOffer(transaction, trip, 'revoked', now);
-    await makeNextOffer(transaction, trip, now);
+    await continueMatching(transaction, trip, 'revoked', now);
     // Returned, because throwing here would roll back the next offer.
     return new ProblemError(
       409,
@@ -69,7 +68,6 @@ export async function acceptOffer(dependencies: Dependencies, offerId: string): 
 
 export function declineOffer(dependencies: Dependencies, offerId: string): Promise<TripRow> {
   return respondToOffer(dependencies, offerId, async (transaction, trip, _guideId, now) => {
-    await closePendingOffer(transaction, trip, 'declined', now);
-    return makeNextOffer(transaction, trip, now);
+    return continueMatching(transaction, trip, 'declined', now);
   });
 }

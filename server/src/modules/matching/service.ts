@@ -4,20 +4,64 @@ import { publishOffer } from '../../realtime/events.js';
 import type { TripRow } from '../trips/tables.js';
 import {
   postponeDeadline,
+  requireNextStatus,
   transitionTrip,
   type TripChanges,
   updateTrip,
 } from '../trips/updates.js';
-import {
-  findBestCandidate,
-  insertPendingOffer,
-  retryMatchingNearGuide,
-  updatePendingOffer,
-} from './queries.js';
+import { findBestCandidate } from './candidates.js';
+import { insertPendingOffer, updatePendingOffer } from './queries.js';
+import { retryMatchingNearGuide } from './retries.js';
 import { serializeOffer } from './schemas.js';
 import { MATCHING_TIMEOUT_MS, OFFER_TIMEOUT_MS, RETRY_INTERVAL_MS } from './timeouts.js';
 
-/** Starts the ten minutes of matching for a locked trip and makes its first offer. */
+// Every function here takes a trip that the caller's transaction has locked.
+
+type OfferOutcome = 'declined' | 'expired' | 'revoked';
+
+interface MatchingProgress extends Pick<
+  TripRow,
+  'eligibleGuideCount' | 'offerCount' | 'offerExpiresAt'
+> {
+  nextDeadlineAt: Date;
+}
+
+/** Offers the trip to the best free guide, if there is one, and returns the trip's new progress. */
+async function makeNextOffer(
+  transaction: DatabaseTransaction,
+  trip: TripRow,
+  now: Date,
+): Promise<MatchingProgress> {
+  const { offerCount } = trip;
+  const remainingMs = Number(trip.matchingExpiresAt) - now.getTime();
+  const candidate = await findBestCandidate(transaction, trip);
+  const eligibleGuideCount = offerCount + (candidate?.candidateCount ?? 0);
+  if (!candidate || candidate.hasPendingOffer) {
+    const nextDeadlineAt = addMilliseconds(now, Math.min(RETRY_INTERVAL_MS, remainingMs));
+    return { eligibleGuideCount, offerCount, offerExpiresAt: null, nextDeadlineAt };
+  }
+
+  const expiresAt = addMilliseconds(now, Math.min(OFFER_TIMEOUT_MS, remainingMs));
+  const offer = await insertPendingOffer(transaction, {
+    tripId: trip.id,
+    guideId: candidate.guideId,
+    createdAt: now,
+    expiresAt,
+  });
+  if (!offer) {
+    // Another trip's offer has committed, so the next ranking skips this guide.
+    return makeNextOffer(transaction, trip, now);
+  }
+  await publishOffer(transaction, serializeOffer(offer));
+  return {
+    eligibleGuideCount,
+    offerCount: offerCount + 1,
+    offerExpiresAt: expiresAt,
+    nextDeadlineAt: expiresAt,
+  };
+}
+
+/** Starts ten minutes of matching, with the first offer. */
 export async function startMatching(
   transaction: DatabaseTransaction,
   trip: TripRow,
@@ -25,66 +69,50 @@ export async function startMatching(
   now: Date,
   changes: TripChanges = {},
 ): Promise<TripRow> {
-  const matchingTrip = await transitionTrip(transaction, trip, action, now, {
+  requireNextStatus(trip, action);
+  const matchingExpiresAt = addMilliseconds(now, MATCHING_TIMEOUT_MS);
+  const progress = await makeNextOffer(
+    transaction,
+    { ...trip, matchingExpiresAt, offerCount: 0 },
+    now,
+  );
+  return transitionTrip(transaction, trip, action, now, {
     ...changes,
-    matchingExpiresAt: addMilliseconds(now, MATCHING_TIMEOUT_MS),
-    offerCount: 0,
-    eligibleGuideCount: 0,
+    ...progress,
+    matchingExpiresAt,
   });
-  return makeNextOffer(transaction, matchingTrip, now);
 }
 
-/** Ends the pending offer of a locked trip, if it has one, which frees its guide for other trips. */
+/** Ends the trip's pending offer, if it has one, which frees that guide for other trips. */
 export async function closePendingOffer(
   transaction: DatabaseTransaction,
   trip: TripRow,
-  status: 'declined' | 'expired' | 'revoked',
+  outcome: OfferOutcome,
   now: Date,
 ): Promise<void> {
   if (trip.offerExpiresAt) {
-    const { guideId } = await updatePendingOffer(transaction, trip.id, status);
+    const { guideId } = await updatePendingOffer(transaction, trip.id, outcome);
     await retryMatchingNearGuide(transaction, guideId, now);
   }
 }
 
-/**
- * Continues a locked trip that has no pending offer: offers it to the next guide, waits for a
- * guide to become free, or ends it as `no_match`.
- */
-export async function makeNextOffer(
+/** Ends any pending offer, then asks the next guide, waits for one, or ends as `no_match`. */
+export async function continueMatching(
   transaction: DatabaseTransaction,
   trip: TripRow,
+  outcome: OfferOutcome,
   now: Date,
 ): Promise<TripRow> {
-  const remainingMs = Number(trip.matchingExpiresAt) - now.getTime();
-  if (remainingMs <= 0) {
+  await closePendingOffer(transaction, trip, outcome, now);
+  if (now.getTime() >= Number(trip.matchingExpiresAt)) {
     return transitionTrip(transaction, trip, 'expire_matching', now);
   }
-
-  const candidate = await findBestCandidate(transaction, trip);
-  const eligibleGuideCount = trip.offerCount + (candidate?.candidateCount ?? 0);
-  if (!candidate || candidate.hasPendingOffer) {
-    const nextDeadlineAt = addMilliseconds(now, Math.min(RETRY_INTERVAL_MS, remainingMs));
-    const isUnchanged = !trip.offerExpiresAt && eligibleGuideCount === trip.eligibleGuideCount;
-    return isUnchanged
-      ? postponeDeadline(transaction, trip, nextDeadlineAt)
-      : updateTrip(transaction, trip, { eligibleGuideCount, offerExpiresAt: null, nextDeadlineAt });
-  }
-
-  const offer = await insertPendingOffer(transaction, {
-    tripId: trip.id,
-    guideId: candidate.guideId,
-    createdAt: now,
-    expiresAt: addMilliseconds(now, Math.min(OFFER_TIMEOUT_MS, remainingMs)),
-  });
-  if (!offer) {
-    return makeNextOffer(transaction, trip, now);
-  }
-  await publishOffer(transaction, serializeOffer(offer));
-  return updateTrip(transaction, trip, {
-    eligibleGuideCount,
-    offerCount: trip.offerCount + 1,
-    offerExpiresAt: offer.expiresAt,
-    nextDeadlineAt: offer.expiresAt,
-  });
+  const progress = await makeNextOffer(transaction, trip, now);
+  const isUnchanged =
+    !trip.offerExpiresAt &&
+    !progress.offerExpiresAt &&
+    progress.eligibleGuideCount === trip.eligibleGuideCount;
+  return isUnchanged
+    ? postponeDeadline(transaction, trip, progress.nextDeadlineAt)
+    : updateTrip(transaction, trip, progress);
 }

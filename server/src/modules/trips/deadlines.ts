@@ -1,6 +1,6 @@
 import { addMilliseconds, SECOND_MS } from '../../clock.js';
 import type { DatabaseTransaction } from '../../db/database.js';
-import { closePendingOffer, makeNextOffer, startMatching } from '../matching/service.js';
+import { continueMatching, startMatching } from '../matching/service.js';
 import { isPaymentBlocked } from '../payments/charges.js';
 import { cancelTripAsSystem } from './lifecycle.js';
 import { countTrips } from './queries.js';
@@ -51,8 +51,7 @@ export async function processDeadline(
     case 'scheduled':
       return activateScheduledTrip(transaction, trip, now);
     case 'matching':
-      await closePendingOffer(transaction, trip, 'expired', now);
-      return makeNextOffer(transaction, trip, now);
+      return continueMatching(transaction, trip, 'expired', now);
     case 'arrived':
       return cancelTripAsSystem(transaction, trip, 'arrival_expired', now);
     default:

@@ -1,6 +1,7 @@
 import type { DatabaseTransaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { type Job, processConcurrently } from '../../worker.js';
+import { postponeRetriesWithoutCandidate } from '../matching/retries.js';
 import { processDeadline } from './deadlines.js';
 import type { TripRow } from './tables.js';
 
@@ -56,6 +57,7 @@ async function processDueTrips({ db, clock, logger }: Dependencies): Promise<voi
     }
   }
 
+  await postponeRetriesWithoutCandidate(db, dueAt);
   // An idle instance polls with one transaction.
   if (await processNextTrip()) {
     await processConcurrently(

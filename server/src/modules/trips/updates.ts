@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
 import { publishTripUpdate } from '../../realtime/events.js';
 import { insertStatusMessage } from '../chat/systemMessages.js';
-import { retryMatchingNearGuide } from '../matching/queries.js';
+import { retryMatchingNearGuide } from '../matching/retries.js';
 import { updateTracking } from '../tracking/lifecycle.js';
 import { ASSIGNED_STATUSES, type TripStatus } from './status.js';
 import type { TripRow, TripTable } from './tables.js';
