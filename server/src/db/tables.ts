@@ -1,5 +1,4 @@
 import type { AuthTables } from '../modules/auth/tables.js';
-import type { CatalogTables } from '../modules/catalog/tables.js';
 import type { ChatTables } from '../modules/chat/tables.js';
 import type { EmergencyTables } from '../modules/emergency/tables.js';
 import type { GuideTables } from '../modules/guides/tables.js';
@@ -15,7 +14,6 @@ import type { TripTables } from '../modules/trips/tables.js';
 import type { UserTables } from '../modules/users/tables.js';
 
 export type Tables = AuthTables &
-  CatalogTables &
   ChatTables &
   EmergencyTables &
   GuideTables &

@@ -1,3 +1,5 @@
+// The app imports this file for offline distances, so it has no imports.
+
 export const METERS_PER_MILE = 1609.344;
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
