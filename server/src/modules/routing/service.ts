@@ -20,7 +20,8 @@ const MAX_SNAP_DISTANCE_M = METERS_PER_MILE;
 const MAX_ROUTED_DISTANCE_M = 200 * METERS_PER_MILE;
 
 const MIN_MARGIN_M = 5000;
-const INITIAL_MAX_EDGE_COUNT = 10_000;
+const BASE_EDGE_COUNT = 4500;
+const EDGE_COUNT_PER_MILE = 35;
 const WIDENING_FACTORS = [1, 4, 16];
 
 export interface Route {
@@ -85,10 +86,13 @@ async function findPathInWideningBox(
   snapPoints: SnapPoints,
   straightDistanceM: number,
 ): Promise<RoadPath | undefined> {
+  const marginM = Math.max(MIN_MARGIN_M, straightDistanceM / 5);
+  const maxEdgeCount =
+    BASE_EDGE_COUNT + EDGE_COUNT_PER_MILE * Math.round(straightDistanceM / METERS_PER_MILE);
   for (const factor of WIDENING_FACTORS) {
     const path = await findRoadPath(db, snapPoints, {
-      marginM: factor * Math.max(MIN_MARGIN_M, straightDistanceM / 5),
-      maxEdgeCount: factor * INITIAL_MAX_EDGE_COUNT,
+      marginM: factor * marginM,
+      maxEdgeCount: factor * maxEdgeCount,
     });
     if (path) {
       return path;
