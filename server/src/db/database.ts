@@ -30,8 +30,8 @@ export function createDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    // JIT compilation costs more than it saves on short PostGIS queries.
-    options: '-c jit=off',
+    // JIT compilation and parallel workers cost more than they save on short PostGIS queries.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
     types: typeParsers,
   });
   pool.on('error', ignoreConnectionError);

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { encodeCursor } from '../../src/http/pagination.js';
+import { replaceRoads } from '../routing/roadFixture.js';
 import { createLandUnitFixture, createPlaceFixture } from '../support/placeFixtures.js';
 import { setUpTestApp } from '../support/testApp.js';
 import { createExplorerClient } from './explorerClient.js';
@@ -108,6 +109,12 @@ describe('GET /places', () => {
     expect(body.nextCursor).toBeNull();
   });
 
+  it('compresses the response', async () => {
+    const { headers } = await explorer.get('/places', { bbox });
+
+    expect(headers.get('Content-Encoding')).toBe('gzip');
+  });
+
   it.each([
     ['bbox', { bbox: '-106,37,-105' }],
     ['bbox', { bbox: '-106,38,-105,37' }],
@@ -186,6 +193,15 @@ describe('GET /places/:id', () => {
     const { body } = await explorer.get(`/places/${blmTrail.id}`, origin);
 
     expect(body).toMatchObject({ distanceMi: 6.909, driveMinutes: 16, isDistanceEstimated: true });
+  });
+
+  it('takes the drive time from imported roads', async () => {
+    const roadStart = { lat: 37.5, lon: cityRamp.lon };
+    await replaceRoads(app.db, [{ points: [roadStart, cityRamp], speedMph: 60 }]);
+
+    const { body } = await explorer.get(`/places/${cityRamp.id}`, roadStart);
+
+    expect(body).toMatchObject({ distanceMi: 6.909, driveMinutes: 7, isDistanceEstimated: false });
   });
 
   it('omits distance and drive time without lat and lon', async () => {

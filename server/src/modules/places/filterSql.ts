@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import { type BoundingBox, splitAtAntimeridian } from './boundingBox.js';
+import type { PrefixGroups } from './nameRules.js';
 import type { LandType } from './tables.js';
 
 export type Condition = RawBuilder<boolean>;
@@ -32,8 +33,7 @@ export function createFacetCondition(filters: PlaceFilters): Condition {
   return sql`facet_id IN (SELECT id FROM place_facets WHERE ${createFilterCondition(filters)}) IS TRUE`;
 }
 
-/** For each group, some word of the name must start with one of the group's prefixes. */
-export function createNameCondition(prefixGroups: string[][]): Condition {
+export function createNameCondition(prefixGroups: PrefixGroups): Condition {
   return joinConditions(prefixGroups.map((group) => sql`get_prefixes(name_words) && ${group}`));
 }
 

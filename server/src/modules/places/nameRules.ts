@@ -11,6 +11,9 @@ export interface PrefixEntry {
 
 export type PrefixDictionary = Map<string, PrefixEntry>;
 
+/** A name matches when, for each group, one of its words starts with one of the group's prefixes. */
+export type PrefixGroups = string[][];
+
 const MAX_WORD_LENGTH = 30;
 const MAX_CORRECTION_COUNT = 5;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
@@ -35,9 +38,13 @@ const LETTER_REPLACEMENTS = new Map([
 
 const SYNONYM_GROUPS = [
   ['mount', 'mt'],
+  ['mountain', 'mtn'],
   ['saint', 'st'],
   ['fort', 'ft'],
 ];
+
+/** Explorers add these to a name, and agencies often leave them out of it. */
+const KIND_WORDS = ['trailhead', 'head', 'campground', 'campsite', 'overlook'];
 
 function splitWords(text: string): string[] {
   const foldedText = text
@@ -67,7 +74,8 @@ export function getNameWords(name: string): string[] {
     .split(/\s+/)
     .map(splitWords)
     .flatMap((parts) => (parts.length > 1 ? [...parts, parts.join('')] : parts))
-    .flatMap((word) => SYNONYM_GROUPS.find((group) => group.includes(word)) ?? word);
+    .flatMap((word) => SYNONYM_GROUPS.find((group) => group.includes(word)) ?? word)
+    .concat(name.includes('&') ? ['and'] : []);
   return [...new Set(words.map(truncateWord))];
 }
 
@@ -101,16 +109,26 @@ function findCorrections(term: string, dictionary: PrefixDictionary): string[] {
     .map((candidate) => candidate.prefix);
 }
 
-/**
- * Corrects a query that matches no name, and returns the alternative prefixes for each term.
- * The typos are the terms that start no word or, when there are none, the rarest term.
- */
-export function correctTerms(terms: string[], dictionary: PrefixDictionary): string[][] {
+/** The typos are the terms that start no word or, when there are none, the rarest term. */
+function correctTerms(terms: string[], dictionary: PrefixDictionary): PrefixGroups {
   const getFrequency = (term: string): number => dictionary.get(term)?.prefixCount ?? 0;
   const correctableTerms = terms.filter((term) => CORRECTABLE_TERM_PATTERN.test(term));
   const minFrequency = Math.min(...correctableTerms.map(getFrequency));
   const typos = correctableTerms.filter((term) => getFrequency(term) === minFrequency);
   return terms.map((term) => (typos.includes(term) ? findCorrections(term, dictionary) : [term]));
+}
+
+/** Returns the searches to try, in order, for terms that match no name as typed. */
+export function listFallbacks(terms: string[], dictionary: PrefixDictionary): PrefixGroups[] {
+  const nameTerms = terms.filter((term) => !hasAnyPrefix(KIND_WORDS, [term]));
+  if (nameTerms.length === 0 || nameTerms.length === terms.length) {
+    return [correctTerms(terms, dictionary)];
+  }
+  return [
+    nameTerms.map((term) => [term]),
+    correctTerms(terms, dictionary),
+    correctTerms(nameTerms, dictionary),
+  ];
 }
 
 function createPrefixDictionary(words: string[]): PrefixDictionary {
@@ -134,7 +152,7 @@ export function filterByName<Item extends { name: string }>(items: Item[], query
     return query.trim() === '' ? items : [];
   }
   const entries = items.map((item) => ({ item, words: getNameWords(item.name) }));
-  const findMatches = (prefixGroups: string[][]): Item[] =>
+  const findMatches = (prefixGroups: PrefixGroups): Item[] =>
     entries
       .filter(({ words }) => prefixGroups.every((prefixes) => hasAnyPrefix(words, prefixes)))
       .map(({ item }) => item);
@@ -144,7 +162,8 @@ export function filterByName<Item extends { name: string }>(items: Item[], query
     return matches;
   }
   const dictionary = createPrefixDictionary(entries.flatMap(({ words }) => words));
-  return findMatches(correctTerms(terms, dictionary));
+  const fallbackMatches = listFallbacks(terms, dictionary).map(findMatches);
+  return fallbackMatches.find((candidates) => candidates.length > 0) ?? [];
 }
 
 function hasAnyPrefix(words: string[], prefixes: string[]): boolean {

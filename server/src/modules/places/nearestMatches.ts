@@ -12,6 +12,7 @@ import {
   type PlaceFilters,
 } from './filterSql.js';
 import { type Cell, getCellKey, ROOT_CELL } from './grid.js';
+import type { PrefixGroups } from './nameRules.js';
 
 /** A cell with fewer places is read whole. */
 export const MIN_DENSE_PLACE_COUNT = 2000;
@@ -28,7 +29,7 @@ export interface Match {
 export interface MatchSearch extends PlaceFilters {
   origin: Coordinates;
   bbox: BoundingBox;
-  prefixGroups: string[][];
+  prefixGroups: PrefixGroups;
   /** An upper bound on the places whose name matches `prefixGroups`. */
   maxNameMatchCount: number;
   after?: Match;

@@ -1,4 +1,5 @@
 import { createRoute, z } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
 
 import { describeJsonResponse, problemResponses } from '../../http/openApi.js';
 import { createRouter } from '../../http/router.js';
@@ -27,6 +28,10 @@ import { getPlaceDetail } from './service.js';
 import { tileRouter } from './tileRoutes.js';
 
 export const placeRouter = createRouter();
+
+// Lists of places are the largest JSON responses, and explorers often have a weak signal.
+placeRouter.use('/places/*', compress());
+placeRouter.use('/saved', compress());
 
 placeRouter.route('/', activityRouter);
 placeRouter.route('/', savedPlaceRouter);

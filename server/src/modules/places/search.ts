@@ -4,10 +4,11 @@ import type { Coordinates } from '../routing/distance.js';
 import { type BoundingBox, getBoxCenter, WORLD_BOX } from './boundingBox.js';
 import type { PlaceFilters } from './filterSql.js';
 import {
-  correctTerms,
   getQueryTerms,
   getTypoVariants,
+  listFallbacks,
   type PrefixDictionary,
+  type PrefixGroups,
 } from './nameRules.js';
 import { findNearestMatches, type Match, type MatchSearch } from './nearestMatches.js';
 import { readPrefixDictionary } from './prefixDictionary.js';
@@ -47,20 +48,25 @@ async function findMatches(
 
   const typedGroups = terms.map((term) => [term]);
   const typedSearch = createMatchSearch(search, typedGroups, await readPrefixDictionary(db, terms));
-  const typedMatches = await findNearestMatches(db, typedSearch);
-  if (typedMatches.length > 0 || terms.length === 0 || (await hasExcludedMatch(db, typedSearch))) {
+  const typedMatches = await findMatchesIfNameExists(db, typedSearch);
+  if (typedMatches) {
     return { matches: typedMatches, isQueryCorrected: false };
   }
 
   const dictionary = await readPrefixDictionary(db, [...terms, ...terms.flatMap(getTypoVariants)]);
-  const correctedSearch = createMatchSearch(search, correctTerms(terms, dictionary), dictionary);
-  const matches = await findNearestMatches(db, correctedSearch);
-  return { matches, isQueryCorrected: matches.length > 0 };
+  for (const prefixGroups of listFallbacks(terms, dictionary)) {
+    const fallbackSearch = createMatchSearch(search, prefixGroups, dictionary);
+    const matches = await findMatchesIfNameExists(db, fallbackSearch);
+    if (matches) {
+      return { matches, isQueryCorrected: true };
+    }
+  }
+  return { matches: [], isQueryCorrected: false };
 }
 
 function createMatchSearch(
   { activities, landTypes, bbox, origin, after, limit }: PlaceSearch,
-  prefixGroups: string[][],
+  prefixGroups: PrefixGroups,
   dictionary: PrefixDictionary,
 ): MatchSearch {
   const countWords = (prefixes: string[]): number =>
@@ -77,13 +83,23 @@ function createMatchSearch(
   };
 }
 
-/** A name that only the filters, the viewport or the cursor exclude is not a typo. */
-async function hasExcludedMatch(db: Database, search: MatchSearch): Promise<boolean> {
-  const { activities, landTypes, bbox, after } = search;
+/**
+ * Returns undefined when no name in the whole catalog matches. A name that only the filters, the
+ * viewport or the cursor exclude gives an empty list, because it needs no correction.
+ */
+async function findMatchesIfNameExists(
+  db: Database,
+  search: MatchSearch,
+): Promise<Match[] | undefined> {
+  const { prefixGroups, activities, landTypes, bbox, after } = search;
+  const matches = await findNearestMatches(db, search);
+  if (matches.length > 0 || prefixGroups.length === 0) {
+    return matches;
+  }
   if (activities.length === 0 && landTypes.length === 0 && bbox === WORLD_BOX && !after) {
-    return false;
+    return undefined;
   }
   const unrestricted = { activities: [], landTypes: [], bbox: WORLD_BOX, after: undefined };
-  const matches = await findNearestMatches(db, { ...search, ...unrestricted, limit: 1 });
-  return matches.length > 0;
+  const excludedMatches = await findNearestMatches(db, { ...search, ...unrestricted, limit: 1 });
+  return excludedMatches.length > 0 ? [] : undefined;
 }

@@ -14,8 +14,8 @@ const TILE_EXTENT = 4096;
 const TILE_BUFFER = 64;
 const TILE_SIZE_POINTS = 512;
 
-const TOLERANCE_POINTS = 0.3;
-const MIN_LAND_UNIT_SIZE_POINTS = 2;
+const TOLERANCE_POINTS = 0.4;
+const MIN_LAND_UNIT_SIZE_POINTS = 3;
 const MIN_LABELED_SIZE_POINTS = 16;
 const MIN_TRAIL_ZOOM = 10;
 const MIN_ZOOM_BY_ROAD_CLASS = { highway: 6, primary: 8, secondary: 9, local: 11, track: 12 };
@@ -47,7 +47,7 @@ function selectLayerFeatures({ z, x, y }: Tile): Record<string, RawBuilder<unkno
   // Clipping and simplification come first, so that fewer vertices are projected and validated.
   const clipToTile = (column: string): RawBuilder<unknown> => sql`ST_AsMVTGeom(
     ST_Transform(
-      ST_Simplify(ST_ClipByBox2D(${sql.ref(column)}, ${clipBox}), ${TOLERANCE_POINTS * degreesPerPoint}, true),
+      ST_Simplify(ST_ClipByBox2D(${sql.ref(column)}, ${clipBox}), ${TOLERANCE_POINTS * degreesPerPoint}),
       3857
     ),
     ${tileBox}, ${TILE_EXTENT}, ${TILE_BUFFER}
