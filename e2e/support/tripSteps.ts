@@ -76,3 +76,20 @@ export async function listCapturedCents(server: TestServer, tripId: string) {
 export async function openTripBanner(phone: Phone) {
   await phone.pressButton(/^Open trip/);
 }
+
+/** Signs in a new explorer, brings a trip to `status` through the API, and opens it in the app. */
+export async function openNewTrip(server: TestServer, phone: Phone, status: string, fields = {}) {
+  const { token } = await phone.signInAsNewExplorer();
+  const trip = await createTrip(server, token, fields);
+  await advanceTrip(server, trip.id, status);
+  await openTripBanner(phone);
+  return { token, trip };
+}
+
+/** Moves the server's clock, and reconnects the app so that it need not wait for a heartbeat. */
+export async function advanceServerTime(server: TestServer, phone: Phone, advanceMs: number) {
+  const now = await server.advanceClock(advanceMs);
+  await phone.setOffline(true);
+  await phone.setOffline(false);
+  return now;
+}

@@ -1,15 +1,23 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { QueryBoundary } from '../components/common/QueryBoundary';
 import { Screen } from '../components/common/Screen';
+import { RequestForm } from '../components/trips/request/RequestForm';
+import { TripSkeleton } from '../components/trips/TripSkeleton';
+import { usePlace } from '../hooks/places/usePlace';
+import type { TripDraftParams } from '../lib/tripDraft';
 
-export function RequestTripScreen(
-  _props: StaticScreenProps<{
-    placeId: string;
-    activity?: string;
-    requestedGuideId?: string;
-    scheduledFor?: string;
-    durationMinutes?: number;
-  }>,
-): ReactElement {
-  return <Screen title="RequestTrip">{null}</Screen>;
+export function RequestTripScreen({ route }: StaticScreenProps<TripDraftParams>): ReactElement {
+  const placeQuery = usePlace(route.params.placeId);
+  return (
+    <Screen title="Request a guide">
+      <QueryBoundary
+        query={placeQuery}
+        subject="this place"
+        skeleton={<TripSkeleton blockHeights={[52, 40, 50, 110, 110, 64]} />}
+      >
+        {(place) => <RequestForm key={place.id} place={place} params={route.params} />}
+      </QueryBoundary>
+    </Screen>
+  );
 }

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTripRequestForm } from '../../../hooks/trips/useTripRequestForm';
+import { hasErrorCode } from '../../../lib/apiErrors';
+import type { TripDraftParams } from '../../../lib/tripDraft';
+import type { Place } from '../../../lib/places';
+import { DiscardGuard } from '../../common/DiscardGuard';
+import { FormTextField } from '../../common/FormTextField';
+import { ScreenBody } from '../../common/ScreenBody';
+import { ScreenFooter } from '../../common/ScreenFooter';
+import { ActivityField } from './ActivityField';
+import { EstimateSummary } from './EstimateSummary';
+import { GuidePreferences } from './GuidePreferences';
+import { PlaceHeader } from './PlaceHeader';
+import { RequestButton } from './RequestButton';
+import { TimingField } from './TimingField';
+import { TripSizeCard } from './TripSizeCard';
+
+interface RequestFormProps {
+  place: Place;
+  params: TripDraftParams;
+}
+
+export function RequestForm({ place, params }: RequestFormProps): ReactElement {
+  const request = useTripRequestForm(place, params);
+  const { form, draft, estimateQuery, isCreated } = request;
+  const isScheduled = draft.scheduledFor !== null;
+
+  function getDisabledReason(): string | null {
+    if (hasErrorCode(estimateQuery.error, 'outside_service_area')) {
+      return 'Guides can be requested only within the United States.';
+    }
+    return request.referralStatus === 'notFound' ? 'Correct or clear the referral code.' : null;
+  }
+
+  return (
+    <>
+      <ScreenBody keyboardDismissMode="interactive">
+        <PlaceHeader place={place} />
+        <ActivityField control={form.control} activityKeys={place.activities} />
+        <TimingField
+          control={form.control}
+          timeZone={place.timeZone}
+          suggestedStart={params.scheduledFor}
+        />
+        <TripSizeCard control={form.control} />
+        <GuidePreferences request={request} suggestedGuideId={params.requestedGuideId} />
+        <FormTextField
+          control={form.control}
+          name="notes"
+          label="Notes for your guide"
+          placeholder="Experience, gear, where to meet (optional)"
+          multiline
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <EstimateSummary query={estimateQuery} groupSize={draft.groupSize} />
+        <RequestButton
+          label={isScheduled ? 'Schedule trip' : 'Request now'}
+          isScheduled={isScheduled}
+          isPending={request.isPending || isCreated}
+          error={request.error}
+          disabledReason={getDisabledReason()}
+          onPress={request.submitForm}
+        />
+      </ScreenFooter>
+      <DiscardGuard hasUnsavedInput={draft.notes.trim() !== '' && !isCreated} />
+    </>
+  );
+}
