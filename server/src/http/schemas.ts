@@ -15,10 +15,11 @@ export function createTextSchema({ min = 1, max }: { min?: number; max: number }
     .string()
     .trim()
     .refine(isStorableText, 'must not contain NUL or a lone surrogate')
-    .refine((text) => {
-      const codePointCount = countCodePoints(text);
-      return codePointCount >= min && codePointCount <= max;
-    }, `must have between ${min} and ${max} code points`)
+    .refine((text) => countCodePoints(text) >= min, `must have at least ${min} code points`)
+    .refine((text) => countCodePoints(text) <= max, {
+      error: `must have at most ${max} code points`,
+      params: { userMessage: `Use at most ${max.toLocaleString('en-US')} characters.` },
+    })
     .openapi({ minLength: min, maxLength: max });
 }
 

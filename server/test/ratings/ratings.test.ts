@@ -85,3 +85,13 @@ it.each([
     expect(response.status).toBe(expectedStatus);
   },
 );
+
+it("names the limit of a comment that is too long, in the explorer's words", async () => {
+  const trip = await createTripInStatus('completed');
+
+  const response = await postRating(trip, { stars: 5, comment: 'a'.repeat(501) });
+
+  expect(response.body.errors).toMatchObject([
+    { field: 'comment', userMessage: 'Use at most 500 characters.' },
+  ]);
+});
