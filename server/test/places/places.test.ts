@@ -221,6 +221,15 @@ describe('GET /places/:id', () => {
   });
 });
 
+describe('GET /service-area', () => {
+  it.each([
+    ['Molasses Reef', { lat: 25.01, lon: -80.375 }, true],
+    ['Vancouver', { lat: 49.28, lon: -123.12 }, false],
+  ])('reports the availability in %s', async (_name, position, isAvailable) => {
+    expect((await explorer.get('/service-area', position)).body).toEqual({ isAvailable });
+  });
+});
+
 it.each(['/places', '/places/1', '/places/clusters', '/land-units', '/saved', '/activities'])(
   'returns 401 for %s without a token',
   async (path) => {

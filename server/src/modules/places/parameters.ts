@@ -40,10 +40,12 @@ const bboxParamSchema = z
 
 const queryParamSchema = createTextSchema({ min: 0, max: 200 }).default('');
 
-export const originQuerySchema = z.object({
-  lat: latitudeParamSchema.optional(),
-  lon: longitudeParamSchema.optional(),
+export const positionQuerySchema = z.object({
+  lat: latitudeParamSchema,
+  lon: longitudeParamSchema,
 });
+
+export const originQuerySchema = positionQuerySchema.partial();
 
 const filterQuerySchema = originQuerySchema.extend({
   activity: createRepeatedParamSchema(activityKeySchema),

@@ -4,6 +4,7 @@ import { compress } from 'hono/compress';
 import { describeJsonResponse, problemResponses } from '../../http/openApi.js';
 import { createRouter } from '../../http/router.js';
 import { explorerGuard } from '../../middleware/guards.js';
+import { isInUnitedStates } from '../catalog/unitedStates.js';
 import { assertActivitiesExist } from './activities.js';
 import { activityRouter } from './activityRoutes.js';
 import { findClusters } from './clusters.js';
@@ -13,6 +14,7 @@ import {
   landUnitQuerySchema,
   originQuerySchema,
   placeQuerySchema,
+  positionQuerySchema,
   readOrigin,
 } from './parameters.js';
 import { savedPlaceRouter } from './savedPlaceRoutes.js';
@@ -22,6 +24,7 @@ import {
   placeDetailSchema,
   placeIdSchema,
   placeSearchPageSchema,
+  serviceAreaSchema,
 } from './schemas.js';
 import { searchPlaces } from './search.js';
 import { getPlaceDetail } from './service.js';
@@ -118,4 +121,19 @@ placeRouter.openapi(
     },
   }),
   async (c) => c.json(await searchLandUnits(c.var.dependencies.db, c.req.valid('query')), 200),
+);
+
+placeRouter.openapi(
+  createRoute({
+    method: 'get',
+    path: '/service-area',
+    summary: 'Check whether the service is available at a position',
+    ...explorerGuard,
+    request: { query: positionQuerySchema },
+    responses: {
+      200: describeJsonResponse(serviceAreaSchema, 'Available in the US and its coastal waters.'),
+      ...problemResponses,
+    },
+  }),
+  (c) => c.json({ isAvailable: isInUnitedStates(c.req.valid('query')) }, 200),
 );

@@ -94,6 +94,8 @@ export const placeClustersSchema = z
   .object({ bbox: boundingBoxSchema, totalCount: z.int(), items: z.array(placeClusterSchema) })
   .openapi('PlaceClusters');
 
+export const serviceAreaSchema = z.object({ isAvailable: z.boolean() }).openapi('ServiceArea');
+
 export type Activity = z.infer<typeof activitySchema>;
 export type LandUnit = z.infer<typeof landUnitSchema>;
 export type LandUnitSuggestion = z.infer<typeof landUnitSuggestionSchema>;
