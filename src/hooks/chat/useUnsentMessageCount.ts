@@ -1,3 +1,7 @@
+import { isMessagePending } from '../../offline/chatQueue';
+import { useQueueItems } from '../useQueue';
+import { useChatQueue } from './useChatQueue';
+
 export function useUnsentMessageCount(): number {
-  return 0;
+  return useQueueItems(useChatQueue()).filter(isMessagePending).length;
 }

@@ -1,0 +1,44 @@
+import {
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ApiClient } from '../../lib/apiClient';
+import {
+  countContiguousMessages,
+  fetchMessages,
+  mergeMessages,
+  type Message,
+} from '../../lib/messages';
+import { PERSISTED_QUERY_OPTIONS } from '../../offline/queryPersistence';
+import { useApi } from '../useApi';
+import { buildMessagesQueryKey, listCachedMessages } from './messageCache';
+
+export function buildMessagesQueryOptions(
+  api: ApiClient,
+  queryClient: QueryClient,
+  tripId: string,
+): UseQueryOptions<Message[]> {
+  return {
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: buildMessagesQueryKey(tripId),
+    staleTime: 0,
+    async queryFn() {
+      const afterSequence = countContiguousMessages(listCachedMessages(queryClient, tripId));
+      const fetchedMessages = await fetchMessages(api, tripId, afterSequence);
+      // The cache is read again because frames can arrive during the request.
+      return mergeMessages(listCachedMessages(queryClient, tripId), fetchedMessages);
+    },
+  };
+}
+
+/** Returns a trip's stored messages, oldest first. A refetch requests only the missing ones. */
+export function useMessages(
+  tripId: string,
+  { isCacheOnly = false } = {},
+): UseQueryResult<Message[]> {
+  const options = buildMessagesQueryOptions(useApi(), useQueryClient(), tripId);
+  return useQuery({ ...options, enabled: !isCacheOnly });
+}
