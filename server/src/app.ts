@@ -1,3 +1,4 @@
+import { compress } from 'hono/compress';
 import { requestId } from 'hono/request-id';
 
 import { createApiRouter } from './api.js';
@@ -25,6 +26,9 @@ export function createApp(
   });
   app.route('/', entryPointRouter);
   app.use(logRequest, limitBodySize);
+  // Lists of places are the largest JSON responses, and explorers often have a weak signal.
+  app.use('/places/*', compress());
+  app.use('/saved', compress());
   app.route('/', createApiRouter());
   app.notFound(handleNotFound);
   app.onError(handleError);

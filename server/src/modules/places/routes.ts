@@ -1,5 +1,4 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { compress } from 'hono/compress';
 
 import { describeJsonResponse, problemResponses } from '../../http/openApi.js';
 import { createRouter } from '../../http/router.js';
@@ -31,10 +30,6 @@ import { getPlaceDetail } from './service.js';
 import { tileRouter } from './tileRoutes.js';
 
 export const placeRouter = createRouter();
-
-// Lists of places are the largest JSON responses, and explorers often have a weak signal.
-placeRouter.use('/places/*', compress());
-placeRouter.use('/saved', compress());
 
 placeRouter.route('/', activityRouter);
 placeRouter.route('/', savedPlaceRouter);
