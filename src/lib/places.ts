@@ -32,7 +32,7 @@ interface PlacePageRequest extends PlaceCriteria {
 export function fetchPlaces(
   api: ApiClient,
   { query, activities, landTypes, bbox, origin, cursor, limit }: PlacePageRequest,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<Schemas['PlaceSearchPage']> {
   const filters = { query, activity: activities, landType: landTypes, bbox: bbox?.join() };
   const params = { query: { ...filters, lat: origin?.lat, lon: origin?.lon, cursor, limit } };
@@ -67,4 +67,12 @@ export async function fetchLandUnits(
   const params = { query: { query, limit: LAND_UNIT_SUGGESTION_COUNT } };
   const { items } = await unwrapResponse(api.GET('/land-units', { params, signal }));
   return items as LandUnitSuggestion[];
+}
+
+export async function fetchIsInServiceArea(
+  api: ApiClient,
+  { lat, lon }: Coordinates,
+): Promise<boolean> {
+  const params = { query: { lat, lon } };
+  return (await unwrapResponse(api.GET('/service-area', { params }))).isAvailable;
 }

@@ -1,8 +1,12 @@
 import { create } from 'zustand';
 import type { LandType, LandUnitSuggestion, Place } from '../lib/places';
 import type { Coordinates } from '../utils/coordinates';
-import type { CameraTarget, MapBounds, MapCamera } from '../utils/mapCamera';
-import { interpolatePoint } from '../utils/mapCamera';
+import {
+  interpolatePoint,
+  type CameraTarget,
+  type MapBounds,
+  type MapCamera,
+} from '../utils/mapCamera';
 import { addRecentSearch, setLastSearchedPoint } from './finderHistoryStore';
 
 const PLACE_ZOOM = 12.5;
@@ -14,7 +18,8 @@ export interface FinderViewport extends MapCamera {
 interface FinderState {
   view: 'map' | 'list';
   isSearchFieldActive: boolean;
-  /** The trimmed search text, after the typing pause. */
+  searchText: string;
+  /** The trimmed `searchText`, after the debounce delay. */
   query: string;
   /** The map's center when `query` was searched. It orders the results without a position. */
   queryCenter?: Coordinates;
@@ -25,6 +30,8 @@ interface FinderState {
   landTypes: LandType[];
   isSavedOnly: boolean;
   viewport?: FinderViewport;
+  /** False until a gesture or a search has moved the map from its starting point. */
+  hasUserMovedMap: boolean;
   /** A move for the map to make. `results` waits for the search to finish. */
   cameraRequest: CameraTarget | 'results' | null;
   /** The places of the selected pin. The preview shows the first. */
@@ -36,11 +43,13 @@ const NO_SELECTION: Place[] = [];
 export const useFinderStore = create<FinderState>(() => ({
   view: 'map',
   isSearchFieldActive: false,
+  searchText: '',
   query: '',
   hasMovedSinceSearch: false,
   activities: [],
   landTypes: [],
   isSavedOnly: false,
+  hasUserMovedMap: false,
   cameraRequest: null,
   selectedPlaces: NO_SELECTION,
 }));
@@ -57,11 +66,29 @@ function updateCriteria(changes: Partial<FinderState>): void {
 
 export function setQuery(text: string, queryBbox?: MapBounds): void {
   const queryCenter = getState().viewport?.center;
-  updateCriteria({ query: text.trim(), queryCenter, queryBbox, hasMovedSinceSearch: false });
+  updateCriteria({
+    searchText: text,
+    query: text.trim(),
+    queryCenter,
+    queryBbox,
+    hasMovedSinceSearch: false,
+  });
+}
+
+export function setSearchText(searchText: string): void {
+  setState({ searchText });
+}
+
+export function applySearchText(): void {
+  const { searchText, query } = getState();
+  if (searchText.trim() !== query) {
+    setQuery(searchText);
+  }
 }
 
 export function submitQuery(text: string): void {
   setQuery(text);
+  deactivateSearchField();
   const { query } = getState();
   if (query !== '') {
     addRecentSearch(query);
@@ -107,19 +134,23 @@ export function showLandUnit({ name, type, bbox }: LandUnitSuggestion): void {
   addRecentSearch(name);
   setLastSearchedPoint(interpolatePoint({ lat: south, lon: west }, { lat: north, lon: east }, 0.5));
   setQuery('');
-  setState({ landTypes: [type], isSavedOnly: false, view: 'map', cameraRequest: { bounds: bbox } });
+  setState({ landTypes: [type], isSavedOnly: false, isSearchFieldActive: false, view: 'map' });
+  requestCamera({ bounds: bbox });
 }
 
 export function showPlace(place: Place): void {
   addRecentSearch(place.name);
-  selectPlaces([place]);
-  setState({ view: 'map', cameraRequest: { center: place, zoom: PLACE_ZOOM } });
+  setView('map');
+  selectPlaces([place], PLACE_ZOOM);
 }
 
-export function selectPlaces(selectedPlaces: Place[]): void {
-  setState({ selectedPlaces });
-  if (selectedPlaces[0]) {
-    setLastSearchedPoint(selectedPlaces[0]);
+/** Centers the pin too, because the preview could cover it. */
+export function selectPlaces(selectedPlaces: Place[], zoom = getState().viewport?.zoom): void {
+  const [center] = selectedPlaces;
+  if (center) {
+    setState({ selectedPlaces, isSearchFieldActive: false });
+    requestCamera({ center, zoom: zoom ?? PLACE_ZOOM });
+    setLastSearchedPoint(center);
   }
 }
 
@@ -131,16 +162,41 @@ export function setView(view: FinderState['view']): void {
   setState({ view, selectedPlaces: NO_SELECTION });
 }
 
-export function setSearchFieldActive(isSearchFieldActive: boolean): void {
-  setState({ isSearchFieldActive });
+export function activateSearchField(): void {
+  setState({ isSearchFieldActive: true, selectedPlaces: NO_SELECTION });
 }
 
-export function setViewport(viewport: FinderViewport, isUserGesture: boolean): void {
-  setState(
-    isUserGesture ? { viewport, hasMovedSinceSearch: true, cameraRequest: null } : { viewport },
-  );
+export function deactivateSearchField(): void {
+  setState({ isSearchFieldActive: false });
+}
+
+/** Closes the suggestions, or else the preview or the list. Returns whether one was open. */
+export function closeTopLayer(): boolean {
+  const { isSearchFieldActive, selectedPlaces, view } = getState();
+  if (isSearchFieldActive) {
+    deactivateSearchField();
+    return true;
+  }
+  setView('map');
+  return selectedPlaces.length > 0 || view === 'list';
+}
+
+export function setViewport({
+  isUserGesture,
+  ...viewport
+}: FinderViewport & { isUserGesture: boolean }): void {
+  setState({ viewport });
+  if (isUserGesture) {
+    setState({ hasMovedSinceSearch: true });
+    requestCamera(null);
+  }
 }
 
 export function requestCamera(cameraRequest: FinderState['cameraRequest']): void {
-  setState({ cameraRequest });
+  setState({ cameraRequest, hasUserMovedMap: true });
+}
+
+/** Lets the first GPS fix center the map, even though the explorer has moved it. */
+export function followNextPosition(): void {
+  setState({ hasUserMovedMap: false });
 }

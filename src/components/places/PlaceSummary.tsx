@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useDistanceLabel } from '../../hooks/places/usePosition';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatPlaceCategory } from '../../lib/placeFacts';
 import type { Place } from '../../lib/places';
 import { spacing, type TextVariant } from '../../styles/tokens';
@@ -15,7 +15,6 @@ import { SavePlaceButton } from './SavePlaceButton';
 export const PLACE_THUMBNAIL_SIZE = 92;
 
 const NARROW_THUMBNAIL_SIZE = 72;
-const NARROW_SCREEN_WIDTH = 360;
 
 interface PlaceSummaryProps {
   place: Place;
@@ -32,7 +31,7 @@ export function PlaceSummary({
   onPress,
 }: PlaceSummaryProps): ReactElement {
   const distance = useDistanceLabel(place);
-  const isNarrow = useSafeAreaFrame().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <View>
       <Touchable onPress={() => onPress()}>

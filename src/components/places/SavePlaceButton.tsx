@@ -16,7 +16,7 @@ export function SavePlaceButton({ place, variant }: SavePlaceButtonProps): React
       isFilled={isSaved}
       label={isSaved ? `Remove ${place.name} from Saved` : `Save ${place.name}`}
       variant={variant}
-      onPress={() => changeSavedPlace({ place, isSaved: !isSaved })}
+      onPress={() => changeSavedPlace({ item: place, isSaved: !isSaved })}
     />
   );
 }

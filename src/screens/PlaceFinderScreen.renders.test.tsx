@@ -1,0 +1,84 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeServices } from '../../test/fakes/createFakeServices';
+import {
+  createLakes,
+  pressChip,
+  reachListEnd,
+  renderFinder,
+  typeSearch,
+} from '../../test/finderSteps';
+import { pressButton } from '../../test/interactions';
+import * as placeSummaryModule from '../components/places/PlaceSummary';
+
+/** Seven pins and one cluster of two. */
+const SPREAD_LAKES = [...createLakes(8, 0.06), { ...createLakes(9)[8], lat: 37.4 }];
+
+const renderCard = jest.spyOn(placeSummaryModule, 'PlaceSummary');
+
+async function renderLakeSearch() {
+  const services = createFakeServices();
+  const renderMarker = jest.spyOn(services.map, 'MarkerView');
+  await renderFinder({ services, places: SPREAD_LAKES });
+  await typeSearch('lak');
+  await screen.findByLabelText('Show list of 9 places');
+  return { ...services, renderMarker };
+}
+
+/** Types one more letter, and waits for the search that it starts. */
+async function typeLastLetter(network) {
+  fireEvent.changeText(screen.getByLabelText('Search places'), 'lake');
+  await waitFor(() => expect(network.listRequests('GET /places')).toHaveLength(2));
+}
+
+it('renders each marker once', async () => {
+  const { renderMarker } = await renderLakeSearch();
+
+  expect(renderMarker).toHaveBeenCalledTimes(8);
+});
+
+it('renders no marker for a keystroke that keeps the results', async () => {
+  const { renderMarker, network } = await renderLakeSearch();
+  renderMarker.mockClear();
+
+  await typeLastLetter(network);
+  await screen.findByLabelText('Show list of 9 places');
+
+  expect(renderMarker).toHaveBeenCalledTimes(0);
+});
+
+it('renders no card for a keystroke that keeps the results', async () => {
+  const { network } = await renderLakeSearch();
+  await pressButton('Show list of 9 places');
+  await screen.findByText('Lake 9');
+  renderCard.mockClear();
+
+  await typeLastLetter(network);
+  await screen.findByText('9 places · nearest first');
+
+  expect(renderCard).toHaveBeenCalledTimes(0);
+});
+
+it('renders no existing card again for a new page', async () => {
+  await renderFinder({ places: createLakes(45) });
+  await pressChip('Hiking');
+  renderCard.mockClear();
+  await pressButton('Show list of 45 places');
+  await screen.findByText('Lake 1');
+
+  await reachListEnd();
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+
+  const renderedIds = renderCard.mock.calls.map(([{ place }]) => place.id);
+  expect(renderedIds).toContain('1');
+  expect(renderedIds).toEqual([...new Set(renderedIds)]);
+});
+
+it('renders no marker for a GPS fix', async () => {
+  const { renderMarker, location, map } = await renderLakeSearch();
+  renderMarker.mockClear();
+
+  await act(async () => location.reportPosition({ ...location.position, lat: 37.6 }));
+
+  expect(map.overlays.get('user-position').data.coordinates[1]).toBe(37.6);
+  expect(renderMarker).toHaveBeenCalledTimes(0);
+});
