@@ -44,6 +44,11 @@ body > :not(#tools, script) {
   }
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .status-bar,
 .home-indicator {
   position: absolute;

@@ -6,6 +6,7 @@ import {
   createSessionFixture,
   createUserFixture,
 } from '../../test/fixtures/userFixture';
+import { advanceTime, enableFakeTimers } from '../../test/fakeTimers';
 import { pressButton } from '../../test/interactions';
 import { openScreen, renderScreen, restartApp } from '../../test/renderApp';
 import { endSession, startSession } from '../stores/sessionStore';
@@ -17,10 +18,6 @@ function renderEmergency(options = {}) {
     routes: { [ALERT_ROUTE]: { acknowledgedAt: null } },
     ...options,
   });
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 function getRing() {
@@ -39,8 +36,7 @@ async function reconnectNetwork(network) {
   await advanceTime(100);
 }
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
-afterEach(() => jest.useRealTimers());
+enableFakeTimers();
 
 it('does nothing when the hold ends before 3 s', async () => {
   const { links, network } = await renderEmergency();
