@@ -6,4 +6,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+const { act, configure } = require('@testing-library/react-native');
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// TanStack Query notifies components from a timer, outside the test's own `act` calls.
+require('@tanstack/react-query').notifyManager.setNotifyFunction(act);
