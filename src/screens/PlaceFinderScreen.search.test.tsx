@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   CAMPSITE,
   CAMPSITE_PIN,
@@ -61,6 +61,18 @@ it('previews a suggested place', async () => {
   await pressButton(/Trail · 4\.3 mi/);
 
   expect(await screen.findByRole('button', { name: 'Details' })).toBeOnTheScreen();
+});
+
+it('keeps the preview of a suggestion that is pressed during the debounce delay', async () => {
+  const { network } = await renderFinder();
+  await typeSearch('zap');
+  const suggestion = await screen.findByText(TRAIL.name);
+
+  fireEvent.changeText(screen.getByLabelText('Search places'), 'zapa');
+  fireEvent.press(suggestion);
+  await waitFor(() => expect(network.listRequests('GET /places')).toHaveLength(2));
+
+  expect(screen.getByText('Details')).toBeOnTheScreen();
 });
 
 it('moves the map to a suggested land unit', async () => {

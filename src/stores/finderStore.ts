@@ -139,6 +139,8 @@ export function showLandUnit({ name, type, bbox }: LandUnitSuggestion): void {
 }
 
 export function showPlace(place: Place): void {
+  // A debounced search that is still pending would close the preview.
+  applySearchText();
   addRecentSearch(place.name);
   setView('map');
   selectPlaces([place], PLACE_ZOOM);

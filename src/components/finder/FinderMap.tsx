@@ -5,11 +5,13 @@ import { UNITED_STATES_CAMERA, useFinderCamera } from '../../hooks/places/useFin
 import type { PlaceResults } from '../../hooks/places/usePlaceResults';
 import { closeTopLayer, setViewport, useFinderStore } from '../../stores/finderStore';
 import { useLocationStore } from '../../stores/locationStore';
+import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { SOS_BUTTON_SIZE } from '../emergency/SosButton';
 import { LandTintOverlay } from '../map/LandTintOverlay';
 import { MapCanvas, type MapCanvasHandle } from '../map/MapCanvas';
 import { UserPositionOverlay } from '../map/UserPositionOverlay';
+import { StatusBarScrim } from '../places/StatusBarScrim';
 import { FINDER_HEADER_HEIGHT } from './FinderHeader';
 import { ResultMarkers } from './ResultMarkers';
 
@@ -26,6 +28,7 @@ interface FinderMapProps {
 
 /** Stays mounted behind the list, whose places depend on its viewport. */
 export function FinderMap({ results, bottomInset }: FinderMapProps): ReactElement {
+  const { colors } = useTheme();
   const mapRef = useRef<MapCanvasHandle>(null);
   const landTypes = useFinderStore((state) => state.landTypes);
   const isCovered = useFinderStore((state) => state.view === 'list');
@@ -48,6 +51,7 @@ export function FinderMap({ results, bottomInset }: FinderMapProps): ReactElemen
         <UserPosition />
         <ResultMarkers clusters={results.clusters} />
       </MapCanvas>
+      <StatusBarScrim color={colors.mapLand} />
     </View>
   );
 }

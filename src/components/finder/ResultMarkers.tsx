@@ -12,7 +12,7 @@ import { MapMarker } from '../map/MapMarker';
 import { ClusterPin, PlacePin } from '../places/PlacePin';
 
 /** Markers are mounted this far beyond the screen, so that a short pan reveals them at once. */
-const OVERSCAN_RATIO = 1.5;
+const OVERSCAN_MARGIN = 180;
 
 const SinglePlaceMarker = memo(function SinglePlaceMarkerView({
   place,
@@ -68,7 +68,7 @@ export function ResultMarkers({ clusters }: { clusters: PlaceCluster[] }): React
     if (!viewport) {
       return [];
     }
-    const size = { width: width * OVERSCAN_RATIO, height: height * OVERSCAN_RATIO };
+    const size = { width: width + 2 * OVERSCAN_MARGIN, height: height + 2 * OVERSCAN_MARGIN };
     const otherClusters = clusters.filter(({ place }) => !place || place.id !== selectedPlace?.id);
     return createPlaceMarkers(otherClusters, viewport.zoom, calculateVisibleBounds(viewport, size));
   }, [clusters, viewport, selectedPlace, width, height]);

@@ -1,7 +1,6 @@
-import { useId, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Place } from '../../lib/places';
 import { darkPalette } from '../../styles/colors';
 import { createStyleHook } from '../../styles/theme';
@@ -9,25 +8,7 @@ import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { PlaceArtwork } from './PlaceArtwork';
 import { PlacePhoto } from './PlacePhoto';
-
-/** Keeps the light status bar readable over a bright photo. */
-function StatusBarScrim(): ReactElement {
-  const gradientId = useId();
-  const height = useSafeAreaInsets().top * 2;
-  return (
-    <View style={useStyles().scrim}>
-      <Svg aria-hidden width="100%" height={height}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={darkPalette.background} stopOpacity={0.7} />
-            <Stop offset="1" stopColor={darkPalette.background} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
+import { StatusBarScrim } from './StatusBarScrim';
 
 /** Shows the place's photos, or its artwork when it has none or they cannot load. */
 export function PlacePhotoPager({ place, height }: { place: Place; height: number }): ReactElement {
@@ -56,7 +37,7 @@ export function PlacePhotoPager({ place, height }: { place: Place; height: numbe
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
       />
-      {photoCount > 0 && <StatusBarScrim />}
+      {photoCount > 0 && <StatusBarScrim color={darkPalette.background} />}
       {photoCount > 1 && (
         <View aria-hidden style={styles.counter}>
           <AppText variant="captionStrong" color="onInverseSurface">
@@ -69,7 +50,6 @@ export function PlacePhotoPager({ place, height }: { place: Place; height: numbe
 }
 
 const useStyles = createStyleHook((colors) => ({
-  scrim: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
   counter: {
     position: 'absolute',
     right: spacing.lg,

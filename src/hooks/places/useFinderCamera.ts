@@ -36,7 +36,7 @@ export function useFinderCamera(
   const showStartingPoint = useEffectEvent(() => {
     if (!useFinderStore.getState().hasUserMovedMap) {
       const center = startsAtPosition ? readPosition() : lastSearchedPoint;
-      moveCamera(center ? { center, zoom: REGION_ZOOM } : UNITED_STATES_CAMERA);
+      moveCamera(center ? { center, zoom: REGION_ZOOM, padding } : UNITED_STATES_CAMERA);
     }
   });
   useEffect(() => showStartingPoint(), [startsAtPosition, lastSearchedPoint]);
