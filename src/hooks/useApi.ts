@@ -3,7 +3,8 @@ import { createApiClient, type ApiClient } from '../lib/apiClient';
 import { useServices } from '../services/appServices';
 import { expireSession, getSessionToken } from '../stores/sessionStore';
 
-export function useApi(): ApiClient {
+/** `timeoutMs` replaces the default timeout, for file transfers. */
+export function useApi(timeoutMs?: number): ApiClient {
   const { apiUrl, network } = useServices();
   return useMemo(
     () =>
@@ -12,7 +13,8 @@ export function useApi(): ApiClient {
         network,
         getToken: getSessionToken,
         onTokenRefused: expireSession,
+        timeoutMs,
       }),
-    [apiUrl, network],
+    [apiUrl, network, timeoutMs],
   );
 }

@@ -14,16 +14,21 @@ interface ApiClientOptions {
   getToken(): string | null;
   /** Called when the server refuses the token that `getToken` currently returns. */
   onTokenRefused(): void;
+  timeoutMs?: number;
 }
 
 async function fetchWithTimeout(
   network: ApiClientOptions['network'],
   request: Request,
+  timeoutMs: number,
 ): Promise<Response> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const timeoutId = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  const timeoutId = setTimeout(abortRequest, timeoutMs);
   request.signal.addEventListener('abort', abortRequest);
+  if (request.signal.aborted) {
+    abortRequest();
+  }
   try {
     // React Native resolves `fetch` only after the whole body, so the timeout covers the body.
     return await network.fetch(request, { signal: controller.signal });
@@ -39,13 +44,14 @@ export function createApiClient({
   network,
   getToken,
   onTokenRefused,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 }: ApiClientOptions): ApiClient {
   async function sendRequest(request: Request): Promise<Response> {
     const token = request.headers.has('Authorization') ? null : getToken();
     if (token) {
       request.headers.set('Authorization', `Bearer ${token}`);
     }
-    const response = await fetchWithTimeout(network, request);
+    const response = await fetchWithTimeout(network, request, timeoutMs);
     if (response.status === 401 && token && token === getToken()) {
       onTokenRefused();
     }

@@ -14,6 +14,12 @@ export function createProblemResponse(status: number, problem: object = {}) {
   return Response.json({ status, ...problem }, { status });
 }
 
+async function readBody(request: Request) {
+  return request.headers.get('Content-Type')?.startsWith('multipart/')
+    ? Object.fromEntries(await request.formData())
+    : JSON.parse((await request.text()) || 'null');
+}
+
 /** Answers requests by route, such as `'GET /me'`. An unknown route answers 404. */
 export function createFakeNetwork(initialRoutes: Record<string, FakeResponder> = {}) {
   const routes = { ...initialRoutes };
@@ -27,7 +33,7 @@ export function createFakeNetwork(initialRoutes: Record<string, FakeResponder> =
     const fakeRequest = {
       route: `${request.method} ${url.pathname}`,
       query: url.searchParams,
-      body: JSON.parse((await request.text()) || 'null'),
+      body: await readBody(request),
       token: request.headers.get('Authorization')?.replace('Bearer ', ''),
     };
     requests.push(fakeRequest);
