@@ -16,6 +16,8 @@ export const POSITIONS = {
   'No GPS fix': null,
 } satisfies Record<string, Coordinates | null>;
 
+export const CAMERA_HARDWARE_STATES = ['working', 'failing', 'absent'] as const;
+
 export type PermissionName = 'location' | 'camera' | 'photoLibrary' | 'notifications';
 
 export interface DeviceState extends Record<PermissionName, PermissionStatus> {
@@ -23,6 +25,7 @@ export interface DeviceState extends Record<PermissionName, PermissionStatus> {
   isConnectionSlow: boolean;
   positionName: keyof typeof POSITIONS;
   screenSize: keyof typeof SCREEN_SIZES;
+  cameraHardware: (typeof CAMERA_HARDWARE_STATES)[number];
 }
 
 /** The simulated phone's settings. They survive a reload, which simulates an app restart. */
@@ -33,6 +36,7 @@ export const useDeviceStore = create(
       isConnectionSlow: false,
       positionName: 'Great Sand Dunes',
       screenSize: '390x844',
+      cameraHardware: 'working',
       location: 'undetermined',
       camera: 'undetermined',
       photoLibrary: 'undetermined',

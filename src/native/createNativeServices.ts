@@ -8,6 +8,7 @@ import { NativeCardFormView } from './NativeCardFormView';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNativeNetworkService } from './network';
 import { createNativeNotificationService } from './notifications';
+import { createNativePhotoServices } from './photos/createNativePhotoServices';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareService } from './share';
 
@@ -28,5 +29,6 @@ export function createNativeServices(configuredApiUrl: string): AppServices {
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     DateTimePicker: NativeDateTimePicker,
     CardFormView: NativeCardFormView,
+    ...createNativePhotoServices(),
   };
 }

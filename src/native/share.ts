@@ -1,19 +1,19 @@
-import { CachesDirectoryPath, copyFile, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, copyFile, mkdir } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import type { ShareService } from '../services/share';
+import { deleteIfPresent } from './files';
+
+export const SHARE_DIRECTORY = `${CachesDirectoryPath}/share`;
 
 /**
  * The library's Android file provider serves only the cache directory. The receiving app reads
  * the copy after the sheet closes, so it is deleted by the next share instead of by this one.
  */
 async function copyToCache(fileUri: string): Promise<string> {
-  const shareDirectory = `${CachesDirectoryPath}/share`;
-  if (await exists(shareDirectory)) {
-    await unlink(shareDirectory);
-  }
-  await mkdir(shareDirectory);
-  const copyUri = `file://${shareDirectory}${fileUri.slice(fileUri.lastIndexOf('/'))}`;
+  await deleteIfPresent(SHARE_DIRECTORY);
+  await mkdir(SHARE_DIRECTORY);
+  const copyUri = `file://${SHARE_DIRECTORY}${fileUri.slice(fileUri.lastIndexOf('/'))}`;
   await copyFile(fileUri, copyUri);
   return copyUri;
 }

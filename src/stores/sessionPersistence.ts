@@ -40,7 +40,7 @@ export async function writeSession(
  * erases the previous user's data from memory and storage.
  */
 export async function startSessionPersistence(
-  storages: Storages,
+  storages: Storages & Pick<AppServices, 'photoFiles'>,
   queryClient: QueryClient,
 ): Promise<Unsubscribe> {
   const persistQueries = (session: Session | null): QueryPersistence | null =>
@@ -61,6 +61,7 @@ export async function startSessionPersistence(
     queryClient.clear();
     if (previousSession) {
       void clearUserStorage(storages.storage, previousSession.user.id);
+      void storages.photoFiles.deleteDirectory(previousSession.user.id);
     }
     queryPersistence = persistQueries(session);
   });

@@ -4,6 +4,7 @@
  */
 import { randomBytes } from 'node:crypto';
 import { NativeModules } from 'react-native';
+import { installNitro } from './nitroModules';
 
 function mockAsyncMethod(result?: unknown) {
   return jest.fn().mockResolvedValue(result);
@@ -118,6 +119,17 @@ export const nativeModules = {
     copyFileAssets: mockAsyncMethod(),
     moveFile: mockAsyncMethod(),
     unlink: mockAsyncMethod(),
+    readDir: mockAsyncMethod([]),
+    readFile: mockAsyncMethod(''),
+    readFileAssets: mockAsyncMethod(''),
+    writeFile: mockAsyncMethod(),
+  },
+  RNCCameraRoll: { ...mockEventEmitterMethods(), saveToCameraRoll: mockAsyncMethod() },
+  RNCCameraRollPermission: mockEventEmitterMethods(),
+  NitroModules: { install: installNitro },
+  RNSkiaModule: {
+    // A test that draws assigns the members of a real Skia API to this object.
+    install: () => Reflect.set(globalThis, 'SkiaApi', {}),
   },
   RNGetRandomValues: {
     getRandomBase64: (byteCount: number) => randomBytes(byteCount).toString('base64'),

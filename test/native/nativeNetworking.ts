@@ -6,7 +6,7 @@ interface NativeHttpRequest {
   method: string;
   url: string;
   headers: Record<string, string>;
-  data: { string?: string };
+  data: { string?: string; formData?: object[] };
 }
 
 /** Receives every request. It rejects, as when offline, unless a test gives it a response. */
@@ -60,5 +60,7 @@ Object.assign(NativeModules, {
   },
   FileReaderModule: {
     readAsText: async ({ blobId }: { blobId: string }) => textByBlobId.get(blobId),
+    readAsDataURL: async ({ blobId }: { blobId: string }) =>
+      `data:application/json;base64,${btoa(textByBlobId.get(blobId))}`,
   },
 });

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { POSITIONS, SCREEN_SIZES, useDeviceStore, type DeviceState } from '../deviceStore';
+import {
+  CAMERA_HARDWARE_STATES,
+  POSITIONS,
+  SCREEN_SIZES,
+  useDeviceStore,
+  type DeviceState,
+} from '../deviceStore';
 import { simulateReturnToApp } from './simulateReturnToApp';
 
 const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'];
@@ -74,6 +80,12 @@ export function DeviceControls(): ReactElement {
           label="Screen"
           settingName="screenSize"
           options={Object.keys(SCREEN_SIZES)}
+        />
+        <SettingSelect
+          label="Camera hardware"
+          settingName="cameraHardware"
+          options={[...CAMERA_HARDWARE_STATES]}
+          onChange={simulateReturnToApp}
         />
       </fieldset>
       <fieldset>

@@ -1,3 +1,7 @@
+import { useQueueItems } from '../useQueue';
+import { usePhotoQueue } from './usePhotoQueue';
+
+/** Counts the photos that the server does not have, refused ones included. */
 export function useUnsentPhotoCount(): number {
-  return 0;
+  return useQueueItems(usePhotoQueue()).length;
 }

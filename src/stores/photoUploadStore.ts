@@ -1,0 +1,5 @@
+import { create } from 'zustand';
+
+export const usePhotoUploadStore = create<{ uploadingClientId: string | null }>(() => ({
+  uploadingClientId: null,
+}));
