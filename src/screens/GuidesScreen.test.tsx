@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import { createGuideFixture } from '../../test/fixtures/guideFixture';
 import { createPositionFixture } from '../../test/fixtures/userFixture';
 import { pressButton, pressControl } from '../../test/interactions';
 import { renderScreen } from '../../test/renderApp';
+
+enableFakeTimers();
 
 const ADD_LABEL = 'Add Maya R. to favorites';
 

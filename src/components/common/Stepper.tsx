@@ -69,5 +69,5 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
   },
   disabled: { opacity: 0.35 },
-  value: { minWidth: 20 },
+  value: { minWidth: TOUCH_TARGET_SIZE },
 }));
