@@ -31,6 +31,12 @@ it.each([
   },
 );
 
+it('checks the permission without a prompt', async () => {
+  notifeeModule.getNotificationSettings.mockResolvedValueOnce({ authorizationStatus: -1 });
+
+  expect(await notifications.checkPermission()).toBe('undetermined');
+});
+
 it('displays a notification with its ID and target', async () => {
   await notifications.showNotification(chatMessage);
 

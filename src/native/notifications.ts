@@ -5,8 +5,10 @@ import notifee, {
   AuthorizationStatus,
   TriggerType,
   type Notification,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import type { PermissionStatus } from '../services/common';
 import type { LocalNotification, NotificationService } from '../services/notifications';
 import { lightPalette } from '../styles/colors';
 import { observeNotificationPresses } from './notificationPresses';
@@ -56,12 +58,17 @@ async function prepareNotification(notification: LocalNotification): Promise<Not
   };
 }
 
+function toPermissionStatus({ authorizationStatus }: NotificationSettings): PermissionStatus {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+    return 'undetermined';
+  }
+  return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+}
+
 export function createNativeNotificationService(): NotificationService {
   return {
-    async requestPermission() {
-      const { authorizationStatus } = await notifee.requestPermission();
-      return authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied';
-    },
+    checkPermission: () => notifee.getNotificationSettings().then(toPermissionStatus),
+    requestPermission: () => notifee.requestPermission().then(toPermissionStatus),
 
     async showNotification(notification) {
       await notifee.displayNotification(await prepareNotification(notification));

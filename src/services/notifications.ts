@@ -13,6 +13,7 @@ export interface LocalNotification extends NotificationTarget {
 }
 
 export interface NotificationService {
+  checkPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   showNotification(notification: LocalNotification): Promise<void>;
   scheduleNotification(notification: LocalNotification, showAt: Date): Promise<void>;

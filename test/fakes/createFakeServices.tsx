@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { createFakeMapService } from './createFakeMapService';
 import { createFakeNetwork } from './createFakeNetwork';
+import { createFakeNotificationServices } from './createFakeNotificationServices';
 import { createFakePhotoServices } from './createFakePhotoServices';
 import { createFakeStorage } from './createFakeStorage';
 
@@ -44,15 +45,7 @@ export function createFakeServices() {
       openSettings: createResolvingMock(),
     },
     share: { shareText: createResolvingMock(), shareImage: createResolvingMock() },
-    notifications: {
-      requestPermission: jest.fn(async () => 'granted'),
-      showNotification: createResolvingMock(),
-      scheduleNotification: createResolvingMock(),
-      getScheduledIds: jest.fn(async () => []),
-      cancelNotification: createResolvingMock(),
-      cancelAllNotifications: createResolvingMock(),
-      onPress: jest.fn(() => () => {}),
-    },
+    ...createFakeNotificationServices(),
     applyColorScheme: jest.fn(),
     DateTimePicker: (props) => props.isVisible && <View testID="dateTimePicker" {...props} />,
     CardFormView: (props) => <View testID="cardForm" {...props} />,

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { postMessage, sendMessageFrame } from '../../lib/messages';
 import { isMessagePending, type QueuedMessage } from '../../offline/chatQueue';
-import { useSessionStore } from '../../stores/sessionStore';
+import { isSessionUser } from '../../stores/sessionUser';
 import { useHasQueuedAlert } from '../emergency/useAlerts';
 import { useIsSocketConnected } from '../trips/useTripSocket';
 import { useApi } from '../useApi';
@@ -26,7 +26,7 @@ export function useMessageDelivery(): void {
     async function sendItem(item: QueuedMessage): Promise<void> {
       const message = await (isConnected ? sendMessageFrame(item) : postMessage(api, item));
       // A reply that arrives after sign-out must not write the erased data again.
-      if (useSessionStore.getState().session?.user.id !== userId) {
+      if (!isSessionUser(userId)) {
         return;
       }
       if (message) {
