@@ -149,6 +149,22 @@ describe('POST /partner/locations', () => {
     expect((await postPoints(app, ...points)).status).toBe(expectedStatus);
   });
 
+  it('publishes every point of a batch that is large enough to be partitioned', async () => {
+    const trips = [await createTrackingFixture(app), await createTrackingFixture(app)];
+    const offsetsMs = Array.from({ length: 500 }, (_, index) => index);
+
+    await postPoints(
+      app,
+      ...trips.flatMap((trip) => offsetsMs.map((offsetMs) => trip.createPoint(5, offsetMs))),
+    );
+
+    for (const trip of trips) {
+      for (const offsetMs of offsetsMs) {
+        expect((await trip.readLocationFrame()).at).toBe(trip.createPoint(5, offsetMs).at);
+      }
+    }
+  });
+
   it('ends at the newest points when two instances get the same guides in opposite order', async () => {
     const trips = [];
     for (let index = 0; index < 6; index++) {

@@ -12,9 +12,20 @@ import { applyPoint, isPlausiblePoint, type TrackingState } from './pointRules.j
 import { RouteCache } from './routeCache.js';
 import type { GuidePoint } from './schemas.js';
 
-const TRACKING_WRITE_INTERVAL_MS = 5;
+const TRACKING_WRITE_INTERVAL_MS = 10;
 /** Longer, because no frame waits for the positions that matching reads. */
-const POSITION_WRITE_INTERVAL_MS = 20;
+const POSITION_WRITE_INTERVAL_MS = 30;
+const POINTS_PER_PARTITION = 250;
+const MAX_PARTITION_COUNT = 4;
+
+/** Splits a large batch, so that PostgreSQL writes one part while this process computes another. */
+function partitionByGuide(points: GuidePoint[]): GuidePoint[][] {
+  const length = Math.min(MAX_PARTITION_COUNT, Math.ceil(points.length / POINTS_PER_PARTITION));
+  const partitionIndexes = new Map(points.map(({ guideId }, index) => [guideId, index % length]));
+  return Array.from({ length }, (_, partitionIndex) =>
+    points.filter(({ guideId }) => partitionIndexes.get(guideId) === partitionIndex),
+  );
+}
 
 /** Applies `points` in order to their guides' trips, and publishes one location for each. */
 async function trackPoints(
@@ -39,7 +50,7 @@ async function trackPoints(
     const { tripId, userId } = trip;
     const state = applyPoint(route, (newStates.get(tripId) ?? trip).speedSamples, point);
     if (state) {
-      newStates.set(tripId, { ...state, tripId });
+      newStates.set(tripId, { tripId, ...state });
       events.push({ type: 'location', tripId, userId, guideLocation: state.guideLocation });
     }
   }
@@ -53,11 +64,11 @@ async function trackPoints(
 /** Creates an instance's writer of guide points. Concurrent requests share transactions. */
 export function createPointIngester({ db, clock }: Dependencies): WriteItems<GuidePoint> {
   const routeCache = new RouteCache();
-  const writeTracking = createBatchWriter<GuidePoint>(
-    (points) =>
-      runNondurableTransaction(db, (transaction) => trackPoints(transaction, routeCache, points)),
-    TRACKING_WRITE_INTERVAL_MS,
-  );
+  const trackPartition: WriteItems<GuidePoint> = (points) =>
+    runNondurableTransaction(db, (transaction) => trackPoints(transaction, routeCache, points));
+  const writeTracking = createBatchWriter<GuidePoint>(async (points) => {
+    await Promise.all(partitionByGuide(points).map(trackPartition));
+  }, TRACKING_WRITE_INTERVAL_MS);
   const writePositions = createBatchWriter<GuidePoint>(
     (points) =>
       runNondurableTransaction(db, (transaction) => updateGuidePositions(transaction, points)),

@@ -23,7 +23,7 @@ export interface RouteProgress {
 }
 
 function getVertex({ lats, lons }: MeasuredRoute, index: number): Coordinates {
-  return { lat: lats.at(index)!, lon: lons.at(index)! };
+  return { lat: lats[index]!, lon: lons[index]! };
 }
 
 export function measureRoute({
@@ -66,10 +66,13 @@ function projectOntoRoute(
     const startY = lats[index]! - position.lat;
     const deltaX = subtractLongitudes(lons[index + 1]!, lons[index]!) * lonScale;
     const deltaY = lats[index + 1]! - lats[index]!;
-    // A repeated vertex gives 0 / 0.
-    const lineFraction = -(startX * deltaX + startY * deltaY) / (deltaX ** 2 + deltaY ** 2) || 0;
-    const fraction = Math.min(1, Math.max(0, lineFraction));
-    const squaredOffset = (startX + fraction * deltaX) ** 2 + (startY + fraction * deltaY) ** 2;
+    const dotProduct = -(startX * deltaX + startY * deltaY);
+    const squaredLength = deltaX * deltaX + deltaY * deltaY;
+    const fraction =
+      dotProduct <= 0 ? 0 : dotProduct >= squaredLength ? 1 : dotProduct / squaredLength;
+    const offsetX = startX + fraction * deltaX;
+    const offsetY = startY + fraction * deltaY;
+    const squaredOffset = offsetX * offsetX + offsetY * offsetY;
     if (squaredOffset < nearest.squaredOffset) {
       nearest.squaredOffset = squaredOffset;
       nearest.index = index;
@@ -88,7 +91,8 @@ export function calculateRouteProgress(route: MeasuredRoute, position: Coordinat
   const { offsetM, remainingDistanceM } = projectOntoRoute(route, position);
   if (route.isDistanceEstimated) {
     return {
-      remainingDistanceM: estimateRoute(position, getVertex(route, -1)).distanceM,
+      remainingDistanceM: estimateRoute(position, getVertex(route, route.lons.length - 1))
+        .distanceM,
       isDistanceEstimated: true,
       isOffRoute: offsetM > ESTIMATED_LINE_TOLERANCE_M,
     };
