@@ -14,7 +14,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     -- Every point rewrites its row. Free space in the page keeps that update out of the indexes.
     CREATE TABLE trip_tracking (
-      trip_id uuid PRIMARY KEY REFERENCES trips ON DELETE CASCADE,
+      trip_id uuid PRIMARY KEY,
       user_id uuid NOT NULL,
       guide_id text NOT NULL UNIQUE,
       route_id uuid NOT NULL UNIQUE REFERENCES trip_routes ON DELETE CASCADE,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../db/database.js';
+import type { MessageRow } from '../modules/chat/tables.js';
 import type { Offer } from '../modules/matching/schemas.js';
 import {
   type NotificationReason,
@@ -26,6 +27,7 @@ export interface TripEvent extends TripParticipants {
 export interface ChatEvent extends TripParticipants {
   type: 'message';
   messageId: string;
+  senderRole: MessageRow['senderRole'];
   /** Marks the message that announces a guide, who then also receives the earlier ones. */
   isAcceptance: boolean;
 }

@@ -25,9 +25,10 @@ export async function insertMessage(
     .values({ ...newMessage, tripId, sequence: nextSequence })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const isAcceptance = message.senderRole === 'system' && status === 'accepted';
+  const { id: messageId, senderRole } = message;
+  const isAcceptance = senderRole === 'system' && status === 'accepted';
   await publishEvents(transaction, [
-    { type: 'message', messageId: message.id, tripId, userId, guideId, isAcceptance },
+    { type: 'message', messageId, senderRole, tripId, userId, guideId, isAcceptance },
   ]);
   return message;
 }

@@ -1,5 +1,4 @@
 import type { Database } from '../../db/database.js';
-import type { TripNotification } from './schemas.js';
 
 /** Returns the name by which messages and notifications refer to a guide: the first name. */
 export async function getGuideDisplayName(db: Database, guideId: string | null): Promise<string> {
@@ -12,10 +11,14 @@ export async function getGuideDisplayName(db: Database, guideId: string | null):
 }
 
 /** Returns true for the first caller with this notification, on any instance. */
-export async function claimPush(db: Database, { tripId, id }: TripNotification): Promise<boolean> {
+export async function claimPush(
+  db: Database,
+  userId: string,
+  notificationId: string,
+): Promise<boolean> {
   const claim = await db
     .insertInto('pushClaims')
-    .values({ tripId, notificationId: id })
+    .values({ userId, notificationId })
     .onConflict((conflict) => conflict.doNothing())
     .returning('notificationId')
     .executeTakeFirst();

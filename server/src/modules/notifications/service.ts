@@ -53,10 +53,10 @@ async function createTripNotification(
 
 async function createMessageNotification(
   db: Database,
-  { messageId, tripId, guideId }: ChatEvent,
+  { messageId, senderRole, tripId, guideId }: ChatEvent,
 ): Promise<TripNotification | null> {
-  const message = await findMessage(db, { id: messageId });
-  if (message?.senderRole !== 'guide') {
+  const message = senderRole === 'guide' && (await findMessage(db, { id: messageId }));
+  if (!message) {
     return null;
   }
   const title = await getGuideDisplayName(db, guideId);
@@ -82,7 +82,7 @@ export async function sendPushNotification(
     return;
   }
   const notification = await createNotification(db, event);
-  if (notification && (await claimPush(db, notification))) {
+  if (notification && (await claimPush(db, event.userId, notification.id))) {
     await pushGateway.send(event.userId, notification);
   }
 }

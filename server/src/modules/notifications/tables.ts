@@ -1,6 +1,6 @@
 /** Every instance receives each event. The one that inserts this row sends the push. */
 interface PushClaimTable {
-  tripId: string;
+  userId: string;
   notificationId: string;
 }
 
