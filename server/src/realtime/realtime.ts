@@ -14,6 +14,7 @@ import { KeyedQueue } from './keyedQueue.js';
 
 export const MAX_FRAME_BYTES = 32 * 1024;
 export const MAX_FRAMES_PER_MINUTE = 1200;
+export const MAX_SOCKETS_PER_OWNER = 20;
 
 /** One instance's sockets, its LISTEN connection and its writer of guide points. */
 export interface Realtime {
@@ -73,27 +74,41 @@ export function createRealtime(dependencies: Dependencies): Realtime {
     });
   }
 
-  function receiveFrame(connection: Connection, frameText: string): void {
+  function countFrame(connection: Connection): void {
     frameLimiter.consume(getOwnerKey(connection)).catch(() => connection.close('rate_limited'));
+  }
+
+  function receiveFrame(connection: Connection, frameText: string): void {
+    countFrame(connection);
     enqueueSocketTask(connection, async () => {
       connection.send(await replyToFrame(dependencies, connection.token?.userId, frameText));
     });
   }
 
+  function attachSocket(socket: WebSocket, token: ValidToken | null): void {
+    const connection = new Connection(socket, token, clock);
+    connections.add(connection);
+    socket.on('close', () => connections.remove(connection));
+    socket.on('message', (data) => receiveFrame(connection, data.toString()));
+    socket.on('ping', () => countFrame(connection));
+
+    // The oldest sockets are the likeliest to be those that a phone left behind without signal.
+    connections
+      .listByOwner(getOwnerKey(connection))
+      .slice(0, -MAX_SOCKETS_PER_OWNER)
+      .forEach((excessConnection) => excessConnection.close('rate_limited'));
+
+    // A disconnection or a revocation during the handshake did not find this socket.
+    if (!listener.isListening) {
+      connection.close('unavailable');
+    }
+    closeIfRevoked(connection);
+  }
+
   return {
     webSocketServer: new WebSocketServer({ noServer: true, maxPayload: MAX_FRAME_BYTES }),
     isAvailable: () => listener.isListening,
-    attachSocket(socket, token) {
-      const connection = new Connection(socket, token, clock);
-      connections.add(connection);
-      socket.on('close', () => connections.remove(connection));
-      socket.on('message', (data) => receiveFrame(connection, data.toString()));
-      // A disconnection or a revocation during the handshake did not find this socket.
-      if (!listener.isListening) {
-        connection.close('unavailable');
-      }
-      closeIfRevoked(connection);
-    },
+    attachSocket,
     ingestPoints: createPointIngester(dependencies),
     start: () => listener.start(),
     async stop() {

@@ -7,7 +7,11 @@ import { createLogger } from '../../src/logger.js';
 import { TOKEN_LIFETIME_MS } from '../../src/modules/auth/tokens.js';
 import { HEARTBEAT_INTERVAL_MS } from '../../src/realtime/connection.js';
 import { LISTENER_APPLICATION_NAME } from '../../src/realtime/eventListener.js';
-import { MAX_FRAME_BYTES, MAX_FRAMES_PER_MINUTE } from '../../src/realtime/realtime.js';
+import {
+  MAX_FRAME_BYTES,
+  MAX_FRAMES_PER_MINUTE,
+  MAX_SOCKETS_PER_OWNER,
+} from '../../src/realtime/realtime.js';
 import { setUpTestApp } from '../support/testApp.js';
 import { openExplorerSocket, openPartnerSocket, type TestSocket } from '../support/testSocket.js';
 import { createTripFixture, findPendingOffer } from '../support/tripFixture.js';
@@ -98,6 +102,17 @@ describe('the heartbeat', () => {
 });
 
 describe('limits', () => {
+  it('close the oldest socket of a user who opens too many with 4429', async () => {
+    const user = await createUserFixture(app);
+    const oldestSocket = await openExplorerSocket(app, user);
+
+    for (let index = 0; index < MAX_SOCKETS_PER_OWNER; index++) {
+      await openExplorerSocket(app, user);
+    }
+
+    expect(await oldestSocket.closeCode).toBe(4429);
+  });
+
   it('close a socket that sends an oversized frame with 1009', async () => {
     const socket = await openExplorerSocket(app, await createUserFixture(app));
 
