@@ -93,6 +93,7 @@ export const nativeModules = {
     ...mockEventEmitterMethods(),
     ANDROID_API_LEVEL: 36,
     requestPermission: mockAsyncMethod({ authorizationStatus: 1 }),
+    getNotificationSettings: mockAsyncMethod({ authorizationStatus: 1 }),
     createChannel: mockAsyncMethod(),
     displayNotification: mockAsyncMethod(),
     createTriggerNotification: mockAsyncMethod(),
