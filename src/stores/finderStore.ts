@@ -139,8 +139,7 @@ export function showLandUnit({ name, type, bbox }: LandUnitSuggestion): void {
 }
 
 export function showPlace(place: Place): void {
-  // A debounced search that is still pending would close the preview.
-  applySearchText();
+  setQuery(place.name);
   addRecentSearch(place.name);
   setView('map');
   selectPlaces([place], PLACE_ZOOM);
