@@ -1,5 +1,6 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { openPlaceDetail } from './finderSteps.ts';
 import type { Phone } from './Phone.ts';
 import type { TestServer } from './TestServer.ts';
 
@@ -92,4 +93,9 @@ export async function advanceServerTime(server: TestServer, phone: Phone, advanc
   await phone.setOffline(true);
   await phone.setOffline(false);
   return now;
+}
+
+export async function openRequestForm(page: Page, phone: Phone, placeName = SAMPLE_PLACE_NAME) {
+  await openPlaceDetail(page, placeName);
+  await phone.pressButton('Request guide');
 }

@@ -1,5 +1,5 @@
 import { formatCoordinates } from '../utils/coordinates';
-import { formatDay, formatClockTime } from '../utils/dateFormat';
+import { formatClockTime, formatDay, formatZonedTime } from '../utils/dateFormat';
 import { formatDuration } from '../utils/duration';
 import { formatCount } from '../utils/text';
 import { getZoneAbbreviation } from '../utils/timeZone';
@@ -16,6 +16,13 @@ export function formatLocationAge(ageMs: number): string {
 /** Returns when the trip started, or else when it was meant to. */
 export function getTripStart(trip: Trip): Date {
   return new Date(trip.startedAt ?? trip.scheduledFor ?? trip.createdAt);
+}
+
+/** Formats as "Planned for 6:00 AM", or returns undefined for a trip that was requested for now. */
+export function formatPlannedStart({ scheduledFor, place }: Trip): string | undefined {
+  return scheduledFor
+    ? `Planned for ${formatZonedTime(new Date(scheduledFor), place.timeZone)}`
+    : undefined;
 }
 
 /** The reader can be in another time zone or read it days later, so the time is absolute. */

@@ -34,9 +34,8 @@ export function getStatusLabel({ status }: Trip): string {
   return STATUS_LABELS[status];
 }
 
-/** Drops the surname's initial, so that "Mary Jo R." becomes "Mary Jo". */
 export function getGivenName({ name }: { name: string }): string {
-  return name.replace(/\s+\S\.$/, '');
+  return name.split(/\s/)[0] ?? name;
 }
 
 /** Returns the status as a sentence, such as "Maya is on the way". */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useUnreadCount } from '../../hooks/chat/useUnreadCount';
 import { useOpenDirections } from '../../hooks/useOpenDirections';
 import { showToast } from '../../lib/toast';
 import { formatShareNote } from '../../lib/tripFormat';
@@ -51,6 +52,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const { share } = useServices();
   const openDirections = useOpenDirections();
+  const unreadCount = useUnreadCount(trip.id);
   const params = { tripId: trip.id };
 
   function shareTrip(): void {
@@ -62,6 +64,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
       <Action
         icon="message-text-outline"
         label="Chat"
+        unreadCount={unreadCount}
         onPress={() => navigation.navigate('Chat', params)}
       />
       {trip.guide && (

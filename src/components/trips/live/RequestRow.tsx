@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatGroupSize } from '../../../lib/tripFormat';
+import { formatGroupSize, formatPlannedStart } from '../../../lib/tripFormat';
 import type { Trip } from '../../../lib/trips';
 import { getActivityIcon } from '../../common/activityIcons';
 import { ListRow } from '../../common/ListRow';
@@ -9,6 +9,7 @@ export function RequestRow({ trip }: { trip: Trip }): ReactElement {
     <ListRow
       icon={getActivityIcon(trip.activity)}
       label={trip.place.name}
+      description={formatPlannedStart(trip)}
       value={formatGroupSize(trip.groupSize)}
     />
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useGuideProgress } from '../../../hooks/trips/useGuideLocation';
-import { formatLocationAge } from '../../../lib/tripFormat';
+import { formatLocationAge, formatPlannedStart } from '../../../lib/tripFormat';
 import type { Trip } from '../../../lib/trips';
 import { createStyleHook } from '../../../styles/theme';
 import { radii, spacing } from '../../../styles/tokens';
 import { formatZonedTime } from '../../../utils/dateFormat';
 import { MINUTE_MS } from '../../../utils/duration';
-import { formatCount, formatMiles } from '../../../utils/text';
+import { formatCount, formatMiles, joinDetails } from '../../../utils/text';
 import { AppText } from '../../common/AppText';
 import { Column } from '../../common/Stack';
 
@@ -14,7 +14,7 @@ import { Column } from '../../common/Stack';
 export function TravelSummary({ trip }: { trip: Trip }): string {
   const progress = useGuideProgress(trip);
   if (!progress) {
-    return `Meet at ${trip.place.name}`;
+    return joinDetails([`Meet at ${trip.place.name}`, formatPlannedStart(trip)]);
   }
   const { location, etaMs, ageMs, isDelayed } = progress;
   if (isDelayed) {

@@ -39,7 +39,7 @@ const useStyles = createStyleHook((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
-    boxShadow: shadows.sheet,
+    boxShadow: `0 0 0 1px ${colors.divider}, ${shadows.sheet}`,
   },
   content: { gap: spacing.md, padding: spacing.lg },
 }));

@@ -29,6 +29,7 @@ export function TripSizeCard({ control }: { control: Control<TripDraft> }): Reac
       <ListRow
         icon="timer-sand"
         label="Duration"
+        description="For the estimate"
         trailing={
           <Stepper
             label="duration"

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Trip } from '../../../lib/trips';
+import { SECOND_MS } from '../../../utils/duration';
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
+
+/** Most charges succeed sooner, and a notice that vanishes at once would shift the stars. */
+const SLOW_CHARGE_THRESHOLD_MS = 2 * SECOND_MS;
 
 const CANCEL_EXPLANATIONS: Record<NonNullable<Trip['cancelReason']>, string> = {
   explorer: 'You cancelled this trip.',
@@ -27,7 +31,9 @@ export function CancellationNotice({ trip }: { trip: Trip }): ReactElement | nul
 
 export function ChargeNotice({ trip }: { trip: Trip }): ReactElement | null {
   const navigation = useNavigation();
-  if (trip.chargeStatus === 'pending') {
+  const chargeAgeMs =
+    Date.parse(trip.serverTime) - Date.parse(trip.endedAt ?? trip.cancelledAt ?? trip.serverTime);
+  if (trip.chargeStatus === 'pending' && chargeAgeMs > SLOW_CHARGE_THRESHOLD_MS) {
     return (
       <Notice
         tone="info"

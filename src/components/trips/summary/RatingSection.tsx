@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import type { Feedback } from '../../../hooks/trips/useFeedbackForm';
 import type { Guide } from '../../../lib/guides';
 import type { Rating } from '../../../lib/trips';
 import { getGivenName } from '../../../lib/tripStatus';
+import { spacing } from '../../../styles/tokens';
 import { AppText } from '../../common/AppText';
 import { Avatar } from '../../common/Avatar';
 import { FormTextField } from '../../common/FormTextField';
@@ -21,7 +23,7 @@ export function RatingSection({ guide, rating, control }: RatingSectionProps): R
   const name = getGivenName(guide);
   return (
     <>
-      <Column gap="xs" align="center">
+      <Column gap="sm" align="center" style={styles.prompt}>
         <Avatar name={guide.name} photoUrl={guide.photoUrl} size={64} />
         <AppText role="heading" variant="subheading" align="center">
           {rating ? `Thanks for rating ${name}` : `How was your trip with ${name}?`}
@@ -49,3 +51,5 @@ export function RatingSection({ guide, rating, control }: RatingSectionProps): R
     </>
   );
 }
+
+const styles = StyleSheet.create({ prompt: { marginTop: spacing.sm } });

@@ -1,10 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { getTripStart } from '../../../lib/tripFormat';
 import type { Trip } from '../../../lib/trips';
-import { formatDay } from '../../../utils/dateFormat';
+import { formatCalendarDate } from '../../../utils/dateFormat';
 import { formatDuration, MINUTE_MS } from '../../../utils/duration';
 import { formatCents } from '../../../utils/money';
 import { formatCount, joinDetails } from '../../../utils/text';
+import { toCalendarDate } from '../../../utils/timeZone';
 import { AppText } from '../../common/AppText';
 import { Badge } from '../../common/Badge';
 import { Card, Divider } from '../../common/Card';
@@ -62,7 +63,7 @@ export function Receipt({ trip }: { trip: Trip }): ReactElement {
         <Column isFlexible>
           <AppText variant="bodyStrong">{place.name}</AppText>
           <AppText variant="detail" color="textMuted">
-            {joinDetails([formatDay(start, place.timeZone), duration])}
+            {joinDetails([formatCalendarDate(toCalendarDate(start, place.timeZone)), duration])}
           </AppText>
         </Column>
         <Column aria-live="polite">

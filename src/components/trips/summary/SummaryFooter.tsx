@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { FeedbackForm } from '../../../hooks/trips/useFeedbackForm';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { getRepeatParams } from '../../../lib/tripDraft';
 import type { Trip } from '../../../lib/trips';
 import { formatCents } from '../../../utils/money';
 import { Button } from '../../common/Button';
@@ -22,7 +21,7 @@ interface SummaryFooterProps {
   feedbackForm: FeedbackForm;
 }
 
-/** Submits the chosen rating and tip. With neither chosen, it offers the trip again. */
+/** Submits the chosen rating and tip. With neither chosen, it closes the summary. */
 export function SummaryFooter({ trip, feedbackForm }: SummaryFooterProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -43,10 +42,9 @@ export function SummaryFooter({ trip, feedbackForm }: SummaryFooterProps): React
   return (
     <ScreenFooter>
       <Button
-        label="Request again"
+        label="Done"
         variant={canRate || trip.chargeStatus === 'failed' ? 'outline' : 'primary'}
-        disabledReason={trip.place.isRemoved ? 'This place is no longer listed.' : null}
-        onPress={() => navigation.navigate('RequestTrip', getRepeatParams(trip))}
+        onPress={navigation.goBack}
       />
     </ScreenFooter>
   );

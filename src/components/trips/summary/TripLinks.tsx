@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useUnreadCount } from '../../../hooks/chat/useUnreadCount';
 import { useActivityLabel } from '../../../hooks/useActivities';
+import { getRepeatParams } from '../../../lib/tripDraft';
 import { formatGroupSize } from '../../../lib/tripFormat';
 import type { Trip } from '../../../lib/trips';
 import { joinDetails } from '../../../utils/text';
@@ -10,6 +12,7 @@ import { ListRow } from '../../common/ListRow';
 export function TripLinks({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const getActivityLabel = useActivityLabel();
+  const unreadCount = useUnreadCount(trip.id);
   const { guide, place } = trip;
   return (
     <RowCard>
@@ -33,8 +36,17 @@ export function TripLinks({ trip }: { trip: Trip }): ReactElement {
       <ListRow
         icon="message-text-outline"
         label="Chat history"
+        value={unreadCount > 0 ? `${unreadCount} unread` : undefined}
+        valueColor="secondary"
         onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
       />
+      {!place.isRemoved && (
+        <ListRow
+          icon="replay"
+          label="Request again"
+          onPress={() => navigation.navigate('RequestTrip', getRepeatParams(trip))}
+        />
+      )}
     </RowCard>
   );
 }
