@@ -15,6 +15,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       place_id bigint NOT NULL REFERENCES places,
       place_lat double precision NOT NULL,
       place_lon double precision NOT NULL,
+      place_location geography GENERATED ALWAYS AS (ST_MakePoint(place_lon, place_lat)) STORED,
       activity text NOT NULL,
       group_size smallint NOT NULL CHECK (group_size BETWEEN 1 AND 8),
       scheduled_for timestamptz,
@@ -29,6 +30,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       offer_count integer NOT NULL DEFAULT 0,
       offer_expires_at timestamptz,
       eligible_guide_count integer NOT NULL DEFAULT 0,
+      next_retry_at timestamptz,
       next_deadline_at timestamptz,
 
       guide_id text REFERENCES guides,
@@ -58,8 +60,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE INDEX trips_history_index ON trips (user_id, planned_start_at, id);
     CREATE INDEX trips_due_index ON trips (next_deadline_at, created_at)
       WHERE next_deadline_at IS NOT NULL;
-    CREATE INDEX trips_without_offer_index ON trips
-      USING gist ((ST_MakePoint(place_lon, place_lat)::geography))
+    CREATE INDEX trips_retry_index ON trips (next_retry_at) WHERE next_retry_at IS NOT NULL;
+    CREATE INDEX trips_without_offer_index ON trips USING gist (place_location)
       WHERE status = 'matching' AND offer_expires_at IS NULL;
 
     CREATE TABLE offers (

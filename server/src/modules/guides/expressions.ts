@@ -6,24 +6,21 @@ import { ASSIGNED_STATUSES } from '../trips/status.js';
 /** The radius of Guides Nearby, and the reach of a referral guide or a chosen guide. */
 export const NEARBY_RADIUS_MI = 50;
 
-/** Values, or references to the columns of an outer query that hold them. */
-export type SqlOperands<Values> = { [Key in keyof Values]: Values[Key] | Expression<Values[Key]> };
+/** A PostGIS geography: its text form, or a column that holds one. */
+type Geography = string | Expression<string>;
 
-function buildGeography({ lat, lon }: SqlOperands<Coordinates>): RawBuilder<unknown> {
-  return sql`ST_MakePoint(${lon}, ${lat})::geography`;
+export function formatGeography({ lat, lon }: Coordinates): string {
+  return `POINT(${lon} ${lat})`;
 }
 
 /** The great-circle distance from a row of `guides` to `origin`. */
-export function buildDistanceM(origin: Coordinates): RawBuilder<number | null> {
-  return sql`ST_Distance(guides.location, ${buildGeography(origin)}, false)`;
+export function buildDistanceM(origin: Geography): RawBuilder<number | null> {
+  return sql`ST_Distance(guides.location, ${origin}::geography, false)`;
 }
 
-export function buildIsWithin(
-  origin: SqlOperands<Coordinates>,
-  radiusMi: number,
-): RawBuilder<boolean> {
+export function buildIsWithin(origin: Geography, radiusMi: number): RawBuilder<boolean> {
   const radiusM = radiusMi * METERS_PER_MILE;
-  return sql`ST_DWithin(guides.location, ${buildGeography(origin)}, ${radiusM}, false)`;
+  return sql`ST_DWithin(guides.location, ${origin}::geography, ${radiusM}, false)`;
 }
 
 export const isOnTrip = sql<boolean>`EXISTS (

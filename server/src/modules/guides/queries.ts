@@ -7,6 +7,7 @@ import { createPage } from '../../http/pagination.js';
 import {
   buildDistanceM,
   buildIsWithin,
+  formatGeography,
   isOnTrip,
   NEARBY_RADIUS_MI,
   roundedRating,
@@ -49,7 +50,9 @@ function selectGuides(
   const distanceMi =
     lat === undefined || lon === undefined
       ? sql<null>`NULL`
-      : sql<number | null>`round(${buildDistanceM({ lat, lon })} / ${METERS_PER_MILE})`;
+      : sql<
+          number | null
+        >`round(${buildDistanceM(formatGeography({ lat, lon }))} / ${METERS_PER_MILE})`;
   return db.selectFrom('guides').select([
     ...PROFILE_COLUMNS,
     sql<'passed' | null>`CASE background_check WHEN 'passed' THEN 'passed' END`.as(
@@ -82,16 +85,17 @@ export async function listNearbyGuides(
   userId: string,
   { lat, lon, activity = [], cursor: offset = 0, limit }: NearbyGuidesQuery,
 ): Promise<GuideList> {
+  const origin = formatGeography({ lat, lon });
   const activityKeys = [activity].flat();
   const query = selectGuides(db, { userId, lat, lon })
     .where('backgroundCheck', '=', 'passed')
-    .where(buildIsWithin({ lat, lon }, NEARBY_RADIUS_MI))
+    .where(buildIsWithin(origin, NEARBY_RADIUS_MI))
     .$if(activityKeys.length > 0, (guides) =>
       guides.where('activities', '&&', sql.val(activityKeys)),
     );
   const [rows, { totalCount }] = await Promise.all([
     query
-      .orderBy(buildDistanceM({ lat, lon }))
+      .orderBy(buildDistanceM(origin))
       .orderBy('id')
       .offset(offset)
       .limit(limit + 1)

@@ -2,9 +2,9 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { Tables } from '../../db/tables.js';
-import { buildDistanceM, type SqlOperands } from '../guides/expressions.js';
+import { buildDistanceM } from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
-import { type MatchCriteria, selectEligibleGuides } from './eligibility.js';
+import { type MatchCriteria, selectEligibleGuides, type SqlOperands } from './eligibility.js';
 
 interface RankedCandidate {
   guideId: string;
@@ -39,7 +39,7 @@ export function findBestCandidate(
     .orderBy('hasPendingOffer')
     .orderBy(sql`guides.id = ${trip.referralGuideId}`, 'desc')
     .orderBy(sql`guides.id = ${trip.requestedGuideId}`, 'desc')
-    .orderBy(sql`round(${buildDistanceM({ lat: trip.placeLat, lon: trip.placeLon })})`)
+    .orderBy(sql`round(${buildDistanceM(trip.placeLocation)})`)
     .orderBy('guides.rating', 'desc')
     .orderBy(sql`guides.id COLLATE "C"`)
     .limit(1)

@@ -1,13 +1,8 @@
-import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { Tables } from '../../db/tables.js';
-import {
-  buildIsWithin,
-  isOnTrip,
-  NEARBY_RADIUS_MI,
-  type SqlOperands,
-} from '../guides/expressions.js';
+import { buildIsWithin, isOnTrip, NEARBY_RADIUS_MI } from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
 
 export const SEARCH_RADIUS_MI = 25;
@@ -25,14 +20,11 @@ export type IneligibilityReason = (typeof INELIGIBILITY_REASONS)[number];
 
 export type MatchCriteria = Pick<
   TripRow,
-  | 'userId'
-  | 'placeLat'
-  | 'placeLon'
-  | 'activity'
-  | 'referralGuideId'
-  | 'requestedGuideId'
-  | 'maxRateCents'
+  'userId' | 'placeLocation' | 'activity' | 'referralGuideId' | 'requestedGuideId' | 'maxRateCents'
 >;
+
+/** Values, or references to the columns of an outer query that hold them. */
+export type SqlOperands<Values> = { [Key in keyof Values]: Values[Key] | Expression<Values[Key]> };
 
 interface GuideRateSummary {
   eligibleGuideCount: number;
@@ -51,11 +43,11 @@ type GuideQuery = SelectQueryBuilder<Tables, 'guides', object>;
 function buildIneligibilityReason(
   criteria: SqlOperands<MatchCriteria>,
 ): RawBuilder<IneligibilityReason | null> {
-  const { userId, placeLat: lat, placeLon: lon, activity, maxRateCents } = criteria;
+  const { userId, placeLocation, activity, maxRateCents } = criteria;
   return sql`CASE
     WHEN guides.background_check <> 'passed' OR NOT guides.is_available THEN 'unavailable'
     WHEN ${activity} <> ALL (guides.activities) THEN 'activity_not_offered'
-    WHEN ${buildIsWithin({ lat, lon }, NEARBY_RADIUS_MI)} IS NOT TRUE THEN 'too_far'
+    WHEN ${buildIsWithin(placeLocation, NEARBY_RADIUS_MI)} IS NOT TRUE THEN 'too_far'
     WHEN ${isOnTrip} THEN 'on_trip'
     WHEN guides.tier <= (SELECT tier FROM users WHERE id = ${userId}) THEN NULL
     WHEN ${maxRateCents}::integer IS NULL THEN 'higher_tier'
@@ -65,12 +57,12 @@ function buildIneligibilityReason(
 
 /** Selects the guides within the search radius, and the referral and chosen guides at any distance. */
 function selectConsideredGuides(db: Database, criteria: SqlOperands<MatchCriteria>): GuideQuery {
-  const { placeLat: lat, placeLon: lon, referralGuideId, requestedGuideId } = criteria;
+  const { placeLocation, referralGuideId, requestedGuideId } = criteria;
   return db
     .selectFrom('guides')
     .where((eb) =>
       eb.or([
-        buildIsWithin({ lat, lon }, SEARCH_RADIUS_MI),
+        buildIsWithin(placeLocation, SEARCH_RADIUS_MI),
         sql<boolean>`guides.id IN (${referralGuideId}, ${requestedGuideId})`,
       ]),
     );

@@ -2,6 +2,7 @@ import { expressionBuilder, sql } from 'kysely';
 
 import { addMilliseconds } from '../../clock.js';
 import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
 import { NEARBY_RADIUS_MI } from '../guides/expressions.js';
 import { METERS_PER_MILE } from '../routing/distance.js';
 import type { TripTable } from '../trips/tables.js';
@@ -10,6 +11,8 @@ import { RETRY_INTERVAL_MS } from './timeouts.js';
 
 /** A guide can hold one offer, so further trips are left to their periodic retry. */
 const MAX_EARLY_RETRY_COUNT = 3;
+/** Bounds the database time of retries. A longer queue lengthens their interval instead. */
+const RETRY_BATCH_SIZE = 20;
 
 const { ref } = expressionBuilder<{ waiting: TripTable }, 'waiting'>();
 
@@ -17,8 +20,7 @@ const { ref } = expressionBuilder<{ waiting: TripTable }, 'waiting'>();
 const waitingTrip = {
   id: ref('waiting.id'),
   userId: ref('waiting.userId'),
-  placeLat: ref('waiting.placeLat'),
-  placeLon: ref('waiting.placeLon'),
+  placeLocation: ref('waiting.placeLocation'),
   activity: ref('waiting.activity'),
   referralGuideId: ref('waiting.referralGuideId'),
   requestedGuideId: ref('waiting.requestedGuideId'),
@@ -37,7 +39,7 @@ export async function retryMatchingNearGuide(
       SELECT id FROM trips AS waiting
       WHERE status = 'matching' AND offer_expires_at IS NULL
         AND ST_DWithin(
-          ST_MakePoint(place_lon, place_lat)::geography,
+          place_location,
           (SELECT location FROM guides WHERE id = ${guideId}),
           ${NEARBY_RADIUS_MI * METERS_PER_MILE},
           false
@@ -51,19 +53,25 @@ export async function retryMatchingNearGuide(
 }
 
 /**
- * Postpones, in one statement, the due retries of trips that still have no candidate. Thousands can
- * be waiting, and a transaction for each would delay the deadlines that change something.
+ * Looks for candidates that no event announces, such as a guide who drove into range. A trip becomes
+ * due when it has a candidate, or had one at its last attempt.
  */
-export async function postponeRetriesWithoutCandidate(db: Database, now: Date): Promise<void> {
+export async function retryWaitingTrips({ db, clock }: Dependencies): Promise<void> {
+  const now = clock.now();
   await sql`
-    UPDATE trips
-    SET next_deadline_at = least(matching_expires_at, ${addMilliseconds(now, RETRY_INTERVAL_MS)})
+    UPDATE trips AS waiting SET
+      next_retry_at = ${addMilliseconds(now, RETRY_INTERVAL_MS)},
+      next_deadline_at = CASE
+        WHEN eligible_guide_count > offer_count
+          OR ${selectCandidates(db, waitingTrip).limit(1)} IS NOT NULL
+        THEN least(next_deadline_at, ${now})
+        ELSE next_deadline_at
+      END
     WHERE id = ANY (ARRAY(
-      SELECT id FROM trips AS waiting
-      WHERE status = 'matching' AND offer_expires_at IS NULL
-        AND next_deadline_at <= ${now} AND matching_expires_at > ${now}
-        AND eligible_guide_count = offer_count
-        AND ${selectCandidates(db, waitingTrip).limit(1)} IS NULL
+      SELECT id FROM trips
+      WHERE next_retry_at <= ${now} AND next_deadline_at > ${now}
+      ORDER BY next_retry_at
+      LIMIT ${RETRY_BATCH_SIZE}
       FOR NO KEY UPDATE SKIP LOCKED
     ))
   `.execute(db);

@@ -3,7 +3,7 @@ import type { DatabaseTransaction } from '../../db/database.js';
 import { publishOffer } from '../../realtime/events.js';
 import type { TripRow } from '../trips/tables.js';
 import {
-  postponeDeadline,
+  postponeDeadlines,
   requireNextStatus,
   transitionTrip,
   type TripChanges,
@@ -19,12 +19,10 @@ import { MATCHING_TIMEOUT_MS, OFFER_TIMEOUT_MS, RETRY_INTERVAL_MS } from './time
 
 type OfferOutcome = 'declined' | 'expired' | 'revoked';
 
-interface MatchingProgress extends Pick<
+type MatchingProgress = Pick<
   TripRow,
-  'eligibleGuideCount' | 'offerCount' | 'offerExpiresAt'
-> {
-  nextDeadlineAt: Date;
-}
+  'eligibleGuideCount' | 'offerCount' | 'offerExpiresAt' | 'nextRetryAt' | 'nextDeadlineAt'
+>;
 
 /** Offers the trip to the best free guide, if there is one, and returns the trip's new progress. */
 async function makeNextOffer(
@@ -33,14 +31,19 @@ async function makeNextOffer(
   now: Date,
 ): Promise<MatchingProgress> {
   const { offerCount } = trip;
-  const remainingMs = Number(trip.matchingExpiresAt) - now.getTime();
   const candidate = await findBestCandidate(transaction, trip);
   const eligibleGuideCount = offerCount + (candidate?.candidateCount ?? 0);
   if (!candidate || candidate.hasPendingOffer) {
-    const nextDeadlineAt = addMilliseconds(now, Math.min(RETRY_INTERVAL_MS, remainingMs));
-    return { eligibleGuideCount, offerCount, offerExpiresAt: null, nextDeadlineAt };
+    return {
+      eligibleGuideCount,
+      offerCount,
+      offerExpiresAt: null,
+      nextRetryAt: addMilliseconds(now, RETRY_INTERVAL_MS),
+      nextDeadlineAt: trip.matchingExpiresAt,
+    };
   }
 
+  const remainingMs = Number(trip.matchingExpiresAt) - now.getTime();
   const expiresAt = addMilliseconds(now, Math.min(OFFER_TIMEOUT_MS, remainingMs));
   const offer = await insertPendingOffer(transaction, {
     tripId: trip.id,
@@ -57,6 +60,7 @@ async function makeNextOffer(
     eligibleGuideCount,
     offerCount: offerCount + 1,
     offerExpiresAt: expiresAt,
+    nextRetryAt: null,
     nextDeadlineAt: expiresAt,
   };
 }
@@ -113,6 +117,6 @@ export async function continueMatching(
     !progress.offerExpiresAt &&
     progress.eligibleGuideCount === trip.eligibleGuideCount;
   return isUnchanged
-    ? postponeDeadline(transaction, trip, progress.nextDeadlineAt)
+    ? postponeDeadlines(transaction, trip, progress)
     : updateTrip(transaction, trip, progress);
 }

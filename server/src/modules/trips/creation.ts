@@ -104,13 +104,16 @@ export function createTrip(
     await assertAccountReady(transaction, user);
     await assertWithinTripLimits(transaction, userId, request);
 
+    const { placeLocation, ...criteria } = form.criteria;
     const trip = await transaction
       .insertInto('trips')
       .values({
-        ...form.criteria,
+        ...criteria,
         clientId,
         status: scheduledFor ? 'scheduled' : 'requested',
         placeId: request.placeId,
+        placeLat: form.placePosition.lat,
+        placeLon: form.placePosition.lon,
         groupSize: request.groupSize,
         scheduledFor,
         referralCode: request.referralCode || null,

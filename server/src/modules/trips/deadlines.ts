@@ -5,7 +5,7 @@ import { isPaymentBlocked } from '../payments/charges.js';
 import { cancelTripAsSystem } from './lifecycle.js';
 import { countTrips } from './queries.js';
 import type { TripRow } from './tables.js';
-import { postponeDeadline } from './updates.js';
+import { postponeDeadlines } from './updates.js';
 
 const ACTIVE_TRIP_POLL_INTERVAL_MS = SECOND_MS;
 
@@ -33,7 +33,9 @@ async function activateScheduledTrip(
     (await tryLockUser(transaction, trip.userId)) &&
     (await countTrips(transaction, trip.userId, 'active')) === 0;
   if (!isUserFree) {
-    return postponeDeadline(transaction, trip, addMilliseconds(now, ACTIVE_TRIP_POLL_INTERVAL_MS));
+    return postponeDeadlines(transaction, trip, {
+      nextDeadlineAt: addMilliseconds(now, ACTIVE_TRIP_POLL_INTERVAL_MS),
+    });
   }
   if (await isPaymentBlocked(transaction, trip.userId)) {
     return cancelTripAsSystem(transaction, trip, 'payment_blocked', now);

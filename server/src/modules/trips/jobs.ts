@@ -1,7 +1,7 @@
 import type { DatabaseTransaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { type Job, processConcurrently } from '../../worker.js';
-import { postponeRetriesWithoutCandidate } from '../matching/retries.js';
+import { retryWaitingTrips } from '../matching/retries.js';
 import { processDeadline } from './deadlines.js';
 import type { TripRow } from './tables.js';
 
@@ -57,7 +57,6 @@ async function processDueTrips({ db, clock, logger }: Dependencies): Promise<voi
     }
   }
 
-  await postponeRetriesWithoutCandidate(db, dueAt);
   // An idle instance polls with one transaction.
   if (await processNextTrip()) {
     await processConcurrently(
@@ -67,4 +66,7 @@ async function processDueTrips({ db, clock, logger }: Dependencies): Promise<voi
   }
 }
 
-export const tripJobs: Job[] = [{ name: 'trip-deadlines', intervalMs: 200, run: processDueTrips }];
+export const tripJobs: Job[] = [
+  { name: 'retryWaitingTrips', intervalMs: 200, run: retryWaitingTrips },
+  { name: 'processDueTrips', intervalMs: 200, run: processDueTrips },
+];

@@ -12,6 +12,8 @@ export interface TripTable {
   placeId: number;
   placeLat: number;
   placeLon: number;
+  /** The same position as a geography, in a text form that PostGIS parses. */
+  placeLocation: GeneratedAlways<string>;
   activity: string;
   groupSize: number;
   scheduledFor: Date | null;
@@ -31,6 +33,8 @@ export interface TripTable {
   offerExpiresAt: Date | null;
   /** `offerCount` plus the eligible guides who have had no offer yet. */
   eligibleGuideCount: Generated<number>;
+  /** When to look for new candidates. Set while matching without a pending offer. */
+  nextRetryAt: Date | null;
   /** When the worker next processes the trip. Null in a status without a deadline. */
   nextDeadlineAt: Date | null;
 

@@ -1,12 +1,15 @@
 import type { Database } from '../../db/database.js';
 import { createValidationError, ProblemError } from '../../http/problem.js';
 import { isInUnitedStates } from '../catalog/unitedStates.js';
+import { formatGeography } from '../guides/expressions.js';
 import { findGuideByReferralCode, findGuides } from '../guides/queries.js';
 import type { Guide } from '../guides/schemas.js';
 import type { MatchCriteria } from '../matching/eligibility.js';
+import type { Coordinates } from '../routing/distance.js';
 import type { TripForm } from './requestSchemas.js';
 
 export interface ResolvedTripForm {
+  placePosition: Coordinates;
   criteria: MatchCriteria;
   /** Undefined when the form has no referral code or an unknown one. */
   referralGuide: Guide | undefined;
@@ -24,7 +27,7 @@ function assertInServiceArea({ lat, lon }: Pick<TripForm, 'lat' | 'lon'>, subjec
 async function getBookablePlace(
   db: Database,
   { placeId, activity }: TripForm,
-): Promise<{ lat: number; lon: number }> {
+): Promise<Coordinates> {
   const place = await db
     .selectFrom('places')
     .select(['lat', 'lon', 'activities'])
@@ -72,10 +75,10 @@ export async function resolveTripForm(
   return {
     referralGuide,
     requestedGuide,
+    placePosition: { lat, lon },
     criteria: {
       userId,
-      placeLat: lat,
-      placeLon: lon,
+      placeLocation: formatGeography({ lat, lon }),
       activity: form.activity,
       referralGuideId: referralGuide?.id ?? null,
       requestedGuideId: requestedGuide?.id ?? null,

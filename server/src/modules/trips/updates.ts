@@ -85,9 +85,10 @@ export async function transitionTrip(
   changes: TripChanges = {},
 ): Promise<TripRow> {
   const status = requireNextStatus(previous, action);
-  // A deadline and an offer end with the status that set them.
+  // Deadlines end with the status that set them.
   const trip = await writeNextVersion(transaction, previous, {
     nextDeadlineAt: null,
+    nextRetryAt: null,
     offerExpiresAt: null,
     ...changes,
     status,
@@ -100,16 +101,16 @@ export async function transitionTrip(
   return trip;
 }
 
-/** Moves the deadline of a locked trip. Clients do not see it, so the version stays. */
-export async function postponeDeadline(
+/** Moves the deadlines of a locked trip. Clients do not see them, so the version stays. */
+export function postponeDeadlines(
   transaction: DatabaseTransaction,
   trip: TripRow,
-  nextDeadlineAt: Date,
+  { nextDeadlineAt, nextRetryAt }: Pick<TripChanges, 'nextDeadlineAt' | 'nextRetryAt'>,
 ): Promise<TripRow> {
-  await transaction
+  return transaction
     .updateTable('trips')
-    .set({ nextDeadlineAt })
+    .set({ nextDeadlineAt, nextRetryAt })
     .where('id', '=', trip.id)
-    .execute();
-  return { ...trip, nextDeadlineAt };
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
