@@ -6,10 +6,10 @@ import { buildDistanceM } from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
 import { type MatchCriteria, selectEligibleGuides, type SqlOperands } from './eligibility.js';
 
-interface RankedCandidate {
-  guideId: string;
-  hasPendingOffer: boolean;
+interface CandidateRanking {
   candidateCount: number;
+  /** The first candidate in match order who holds no other trip's offer. */
+  bestGuideId: string | null;
 }
 
 /** Selects the eligible guides who have had no offer for `trip`. */
@@ -24,24 +24,24 @@ export function selectCandidates(
     );
 }
 
-/** Returns the first candidate in match order. Those who hold another trip's offer come last. */
-export function findBestCandidate(
-  db: Database,
-  trip: TripRow,
-): Promise<RankedCandidate | undefined> {
-  return selectCandidates(db, trip)
-    .select([
-      sql<boolean>`EXISTS (
-        SELECT FROM offers WHERE guide_id = guides.id AND status = 'pending'
-      )`.as('hasPendingOffer'),
-      sql<number>`count(*) OVER ()`.as('candidateCount'),
-    ])
-    .orderBy('hasPendingOffer')
-    .orderBy(sql`guides.id = ${trip.referralGuideId}`, 'desc')
-    .orderBy(sql`guides.id = ${trip.requestedGuideId}`, 'desc')
-    .orderBy(sql`round(${buildDistanceM(trip.placeLocation)})`)
-    .orderBy('guides.rating', 'desc')
-    .orderBy(sql`guides.id COLLATE "C"`)
-    .limit(1)
-    .executeTakeFirst();
+export async function rankCandidates(db: Database, trip: TripRow): Promise<CandidateRanking> {
+  const orderedIds = selectCandidates(db, trip).orderBy(sql`
+    guides.id = ${trip.referralGuideId} DESC,
+    guides.id = ${trip.requestedGuideId} DESC,
+    round(${buildDistanceM(trip.placeLocation)}),
+    guides.rating DESC,
+    guides.id COLLATE "C"
+  `);
+  // Reading the array in order looks up pending offers only until a free guide is found.
+  const { rows } = await sql<CandidateRanking>`
+    WITH ranking AS MATERIALIZED (SELECT ARRAY${orderedIds} AS ids)
+    SELECT cardinality(ids) AS candidate_count, (
+      SELECT candidate.id FROM unnest(ids) WITH ORDINALITY AS candidate (id, rank)
+      WHERE (SELECT id FROM offers WHERE guide_id = candidate.id AND status = 'pending') IS NULL
+      ORDER BY rank
+      LIMIT 1
+    ) AS best_guide_id
+    FROM ranking
+  `.execute(db);
+  return rows[0]!;
 }

@@ -36,6 +36,13 @@ interface GuideRateSummary {
 
 type GuideQuery = SelectQueryBuilder<Tables, 'guides', object>;
 
+function buildIsPreferred({
+  referralGuideId,
+  requestedGuideId,
+}: SqlOperands<MatchCriteria>): RawBuilder<boolean> {
+  return sql`guides.id = ANY (array_remove(ARRAY[${referralGuideId}, ${requestedGuideId}], NULL))`;
+}
+
 /**
  * The eligibility rule for a row of `guides`: null when the guide is eligible. A check that has
  * not passed reads `unavailable`, because explorers see this value.
@@ -45,9 +52,11 @@ function buildIneligibilityReason(
 ): RawBuilder<IneligibilityReason | null> {
   const { userId, placeLocation, activity, maxRateCents } = criteria;
   return sql`CASE
-    WHEN guides.background_check <> 'passed' OR NOT guides.is_available THEN 'unavailable'
+    WHEN guides.background_check <> 'passed' OR NOT guides.is_available OR guides.lat IS NULL
+      THEN 'unavailable'
     WHEN ${activity} <> ALL (guides.activities) THEN 'activity_not_offered'
-    WHEN ${buildIsWithin(placeLocation, NEARBY_RADIUS_MI)} IS NOT TRUE THEN 'too_far'
+    WHEN ${buildIsPreferred(criteria)} AND NOT ${buildIsWithin(placeLocation, NEARBY_RADIUS_MI)}
+      THEN 'too_far'
     WHEN ${isOnTrip} THEN 'on_trip'
     WHEN guides.tier <= (SELECT tier FROM users WHERE id = ${userId}) THEN NULL
     WHEN ${maxRateCents}::integer IS NULL THEN 'higher_tier'
@@ -57,15 +66,8 @@ function buildIneligibilityReason(
 
 /** Selects the guides within the search radius, and the referral and chosen guides at any distance. */
 function selectConsideredGuides(db: Database, criteria: SqlOperands<MatchCriteria>): GuideQuery {
-  const { placeLocation, referralGuideId, requestedGuideId } = criteria;
-  return db
-    .selectFrom('guides')
-    .where((eb) =>
-      eb.or([
-        buildIsWithin(placeLocation, SEARCH_RADIUS_MI),
-        sql<boolean>`guides.id IN (${referralGuideId}, ${requestedGuideId})`,
-      ]),
-    );
+  const isInRadius = buildIsWithin(criteria.placeLocation, SEARCH_RADIUS_MI);
+  return db.selectFrom('guides').where((eb) => eb.or([isInRadius, buildIsPreferred(criteria)]));
 }
 
 export function selectEligibleGuides(

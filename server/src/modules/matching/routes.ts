@@ -4,8 +4,8 @@ import { describeJsonResponse, describeProblem, problemResponses } from '../../h
 import { createRouter } from '../../http/router.js';
 import { uuidParamsSchema } from '../../http/schemas.js';
 import { partnerGuard } from '../../middleware/guards.js';
+import { getPartnerTrip } from '../trips/partnerViews.js';
 import { partnerTripSchema } from '../trips/schemas.js';
-import { loadPartnerTrip } from '../trips/views.js';
 import { acceptOffer, declineOffer } from './offerResponses.js';
 import { listPendingOffers } from './queries.js';
 import { offerListQuerySchema, offerListSchema, serializeOffer } from './schemas.js';
@@ -47,7 +47,7 @@ matchingRouter.openapi(
   async (c) => {
     const { db, clock } = c.var.dependencies;
     const trip = await acceptOffer(c.var.dependencies, c.req.valid('param').id);
-    return c.json(await loadPartnerTrip(db, trip, clock.now()), 200);
+    return c.json(await getPartnerTrip(db, trip.id, clock.now()), 200);
   },
 );
 

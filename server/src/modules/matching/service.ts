@@ -9,7 +9,7 @@ import {
   type TripChanges,
   updateTrip,
 } from '../trips/updates.js';
-import { findBestCandidate } from './candidates.js';
+import { rankCandidates } from './candidates.js';
 import { insertPendingOffer, updatePendingOffer } from './queries.js';
 import { retryMatchingNearGuide } from './retries.js';
 import { serializeOffer } from './schemas.js';
@@ -31,9 +31,9 @@ async function makeNextOffer(
   now: Date,
 ): Promise<MatchingProgress> {
   const { offerCount } = trip;
-  const candidate = await findBestCandidate(transaction, trip);
-  const eligibleGuideCount = offerCount + (candidate?.candidateCount ?? 0);
-  if (!candidate || candidate.hasPendingOffer) {
+  const { candidateCount, bestGuideId } = await rankCandidates(transaction, trip);
+  const eligibleGuideCount = offerCount + candidateCount;
+  if (bestGuideId === null) {
     return {
       eligibleGuideCount,
       offerCount,
@@ -47,7 +47,7 @@ async function makeNextOffer(
   const expiresAt = addMilliseconds(now, Math.min(OFFER_TIMEOUT_MS, remainingMs));
   const offer = await insertPendingOffer(transaction, {
     tripId: trip.id,
-    guideId: candidate.guideId,
+    guideId: bestGuideId,
     createdAt: now,
     expiresAt,
   });

@@ -6,12 +6,12 @@ import {
   describeProblem,
   problemResponses,
 } from '../../http/openApi.js';
-import { createNotFoundError, ProblemError } from '../../http/problem.js';
+import { ProblemError } from '../../http/problem.js';
 import { createRouter } from '../../http/router.js';
 import { uuidParamsSchema } from '../../http/schemas.js';
 import { partnerGuard } from '../../middleware/guards.js';
 import { advanceTrip, withdrawGuide } from './lifecycle.js';
-import { listAssignedTrips } from './queries.js';
+import { getPartnerTrip, listAssignedTrips } from './partnerViews.js';
 import {
   actingGuideQuerySchema,
   assignedTripsQuerySchema,
@@ -20,7 +20,6 @@ import {
 import { partnerTripListSchema, partnerTripSchema } from './schemas.js';
 import type { TripRow } from './tables.js';
 import { changeTrip } from './updates.js';
-import { findPartnerTrip, loadPartnerTrip, loadPartnerTrips } from './views.js';
 
 const changedTripResponses = {
   200: describeJsonResponse(partnerTripSchema, 'The trip after the change.'),
@@ -55,8 +54,7 @@ partnerTripRouter.openapi(
   }),
   async (c) => {
     const { db, clock } = c.var.dependencies;
-    const { items, nextCursor } = await listAssignedTrips(db, c.req.valid('query'));
-    return c.json({ items: await loadPartnerTrips(db, items, clock.now()), nextCursor }, 200);
+    return c.json(await listAssignedTrips(db, c.req.valid('query'), clock.now()), 200);
   },
 );
 
@@ -71,12 +69,7 @@ partnerTripRouter.openapi(
   }),
   async (c) => {
     const { db, clock } = c.var.dependencies;
-    const { id } = c.req.valid('param');
-    const trip = await findPartnerTrip(db, id, clock.now());
-    if (!trip) {
-      throw createNotFoundError('trip', id);
-    }
-    return c.json(trip, 200);
+    return c.json(await getPartnerTrip(db, c.req.valid('param').id, clock.now()), 200);
   },
 );
 
@@ -103,7 +96,7 @@ partnerTripRouter.openapi(
         return advanceTrip(transaction, trip, c.req.valid('json').status, now);
       },
     );
-    return c.json(await loadPartnerTrip(db, changedTrip, clock.now()), 200);
+    return c.json(await getPartnerTrip(db, changedTrip.id, clock.now()), 200);
   },
 );
 
@@ -126,6 +119,6 @@ partnerTripRouter.openapi(
         return withdrawGuide(transaction, trip, now);
       },
     );
-    return c.json(await loadPartnerTrip(db, changedTrip, clock.now()), 200);
+    return c.json(await getPartnerTrip(db, changedTrip.id, clock.now()), 200);
   },
 );

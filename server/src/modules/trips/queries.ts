@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database.js';
 import { createPage, type Page } from '../../http/pagination.js';
-import type { AssignedTripsQuery, TripListQuery } from './requestSchemas.js';
-import { ACTIVE_STATUSES, ASSIGNED_STATUSES, TERMINAL_STATUSES } from './status.js';
+import type { TripListQuery } from './requestSchemas.js';
+import { ACTIVE_STATUSES, TERMINAL_STATUSES } from './status.js';
 import type { TripRow } from './tables.js';
 
 const STATUSES_BY_FILTER = {
@@ -59,24 +59,4 @@ export async function listTrips(
     );
   }
   return createPage(await query.execute(), limit, (trip) => [trip.plannedStartAt, trip.id]);
-}
-
-/** Lists the trips that guides hold. A guide holds at most one, so `guideId` is a unique sort key. */
-export async function listAssignedTrips(
-  db: Database,
-  { guideId, cursor, limit }: AssignedTripsQuery,
-): Promise<Page<TripRow>> {
-  let query = db
-    .selectFrom('trips')
-    .selectAll()
-    .where('status', 'in', ASSIGNED_STATUSES)
-    .orderBy('guideId')
-    .limit(limit + 1);
-  if (guideId) {
-    query = query.where('guideId', '=', guideId);
-  }
-  if (cursor) {
-    query = query.where('guideId', '>', cursor);
-  }
-  return createPage(await query.execute(), limit, (trip) => trip.guideId);
 }

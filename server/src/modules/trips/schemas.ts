@@ -110,6 +110,7 @@ export const tripListSchema = createListSchema(tripSchema).openapi('TripList');
 
 export const partnerTripSchema = tripSchema
   .omit({
+    place: true,
     guide: true,
     requestedGuide: true,
     chargedCard: true,
@@ -117,6 +118,7 @@ export const partnerTripSchema = tripSchema
     tipDeclineMessage: true,
   })
   .extend({
+    place: placeSchema.pick({ name: true, lat: true, lon: true, timeZone: true }),
     explorerName: z.string().nullable(),
     routeDriveSeconds: z.number().nullable().describe('The drive time of the whole route.'),
   })

@@ -1,30 +1,15 @@
-import assert from 'node:assert';
-
 import { addMilliseconds } from '../../clock.js';
-import type { Guide } from '../guides/schemas.js';
 import { SEARCH_RADIUS_MI } from '../matching/eligibility.js';
 import { MATCHING_TIMEOUT_MS } from '../matching/timeouts.js';
 import { summarizeTripCharges } from '../payments/charges.js';
-import type { ChargeRow } from '../payments/tables.js';
 import { calculateTipDeadline, calculateTipPresets } from '../payments/tipRules.js';
-import type { Place } from '../places/schemas.js';
-import type { Rating } from '../ratings/schemas.js';
-import type { TripTracking } from '../tracking/queries.js';
 import { calculateFreeCancelDeadline, calculateLateCancelFeeCents } from './cancelFee.js';
 import { calculateFare, calculateRunningFare } from './fare.js';
+import type { TripRelations } from './relations.js';
 import { calculateMatchingStart } from './schedule.js';
 import type { Trip } from './schemas.js';
 import type { TripRow } from './tables.js';
 import { getNextStatus } from './transitions.js';
-
-/** What other tables hold about a batch of trips. */
-export interface TripRelations {
-  places: Place[];
-  guides: Guide[];
-  charges: ChargeRow[];
-  ratings: Rating[];
-  trackingByTripId: Map<string, TripTracking>;
-}
 
 function formatInstant(instant: Date | null): string | null {
   return instant && instant.toISOString();
@@ -66,10 +51,11 @@ function serializeFare(
   return { runningFare: { fareCents, nextStepAt: nextStepAt.toISOString() }, fareBreakdown: null };
 }
 
-export function serializeTrip(trip: TripRow, relations: TripRelations, now: Date): Trip {
-  const { places, guides, charges, ratings, trackingByTripId } = relations;
-  const place = places.find(({ id }) => id === String(trip.placeId));
-  assert(place, `place ${trip.placeId} of trip ${trip.id} was not loaded`);
+export function serializeTripFields(
+  trip: TripRow,
+  { charges, ratings, trackingByTripId }: TripRelations,
+  now: Date,
+): Omit<Trip, 'place' | 'guide' | 'requestedGuide'> {
   const tracking = trackingByTripId.get(trip.id);
   return {
     id: trip.id,
@@ -79,14 +65,12 @@ export function serializeTrip(trip: TripRow, relations: TripRelations, now: Date
     serverTime: now.toISOString(),
     status: trip.status,
 
-    placeId: place.id,
-    place,
+    placeId: String(trip.placeId),
     activity: trip.activity,
     groupSize: trip.groupSize,
     scheduledFor: formatInstant(trip.scheduledFor),
     referralCode: trip.referralCode,
     requestedGuideId: trip.requestedGuideId,
-    requestedGuide: guides.find(({ id }) => id === trip.requestedGuideId) ?? null,
     acceptHigherTier: trip.acceptHigherTier,
     maxRateCents: trip.maxRateCents,
     notes: trip.notes,
@@ -98,7 +82,6 @@ export function serializeTrip(trip: TripRow, relations: TripRelations, now: Date
     hasGuideWithdrawn: trip.hasGuideWithdrawn,
 
     guideId: trip.guideId,
-    guide: guides.find(({ id }) => id === trip.guideId) ?? null,
     guideLocation: tracking?.guideLocation ?? null,
     routeGeometry: tracking?.routeGeometry ?? null,
 
