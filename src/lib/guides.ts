@@ -32,3 +32,7 @@ export async function sendFavoriteChange(
   const options = { params: { path: { guideId } } };
   await unwrapResponse(isFavorite ? api.PUT(path, options) : api.DELETE(path, options));
 }
+
+export function formatGuideDistance({ distanceMi }: Guide): string | null {
+  return distanceMi === null ? null : `${distanceMi || 'Under 1'} mi away`;
+}

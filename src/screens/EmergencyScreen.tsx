@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../components/common/AppText';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
@@ -27,19 +28,21 @@ export function EmergencyScreen(): ReactElement {
   return (
     <Screen title="Emergency" backButton="close">
       <ScreenBody scrollEnabled={!gesture.isHolding}>
-        <Column gap="xs" align="center">
-          <AppText role="heading" variant="title" align="center">
-            {gesture.isHolding ? 'Keep holding' : 'Press and hold'}
-          </AppText>
-          <AppText color="textMuted" align="center">
-            Hold for 3 seconds to dial 911.{'\n'}Let go to cancel.
-          </AppText>
+        <Column gap="md" justify="space-evenly" style={styles.holdArea}>
+          <Column gap="xs" align="center">
+            <AppText role="heading" variant="title" align="center">
+              {gesture.isHolding ? 'Keep holding' : 'Press and hold'}
+            </AppText>
+            <AppText color="textMuted" align="center">
+              Hold for 3 seconds to dial 911.{'\n'}Let go to cancel.
+            </AppText>
+          </Column>
+          <HoldRing
+            size={ringSize}
+            gesture={gesture}
+            onScreenReaderActivate={() => setIsConfirming(true)}
+          />
         </Column>
-        <HoldRing
-          size={ringSize}
-          gesture={gesture}
-          onScreenReaderActivate={() => setIsConfirming(true)}
-        />
         {hasDialerFailed && (
           <Notice
             tone="danger"
@@ -66,3 +69,5 @@ export function EmergencyScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ holdArea: { flexGrow: 1 } });

@@ -48,7 +48,7 @@ export function GuidesScreen(): ReactElement {
     <Screen
       title="Guides"
       subtitle={joinDetails([
-        `${query.data?.totalCount ?? 'Guides'} ${area}`,
+        `${query.data?.totalCount || 'Locals'} ${area}`,
         'all background checked',
       ])}
       backButton="none"

@@ -23,7 +23,8 @@ function PositionText({ position }: { position: DevicePosition }): ReactElement 
   return (
     <>
       <AppText selectable variant="figure">
-        {formatCoordinates(position)}
+        {/* No-break spaces keep each hemisphere letter on the line of its number. */}
+        {formatCoordinates(position).replaceAll('° ', '°\u00A0')}
       </AppText>
       <AppText variant="detail" color="textMuted">
         Within {Math.round(position.accuracyM * FEET_PER_METER).toLocaleString('en-US')} ft

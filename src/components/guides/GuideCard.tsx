@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useActivityLabel } from '../../hooks/useActivities';
-import type { Guide } from '../../lib/guides';
+import { formatGuideDistance, type Guide } from '../../lib/guides';
 import { spacing } from '../../styles/tokens';
 import { formatHourlyRate } from '../../utils/money';
 import { joinDetails } from '../../utils/text';
@@ -23,11 +23,7 @@ export const GuideCard = memo(function GuideCardView({ guide }: { guide: Guide }
       <Touchable onPress={() => navigation.navigate('GuideProfile', { guideId: guide.id })}>
         <Card>
           <View style={styles.summary}>
-            <GuideSummary
-              guide={guide}
-              detail={guide.distanceMi === null ? null : `${guide.distanceMi} mi away`}
-              hasCheckLabel={false}
-            />
+            <GuideSummary guide={guide} detail={formatGuideDistance(guide)} hasCheckLabel={false} />
           </View>
           <Row gap="sm">
             <Column isFlexible>

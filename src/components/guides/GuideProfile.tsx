@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useActivityLabel } from '../../hooks/useActivities';
-import type { Guide } from '../../lib/guides';
+import { formatGuideDistance, type Guide } from '../../lib/guides';
 import { landscapeColors } from '../../styles/brand';
 import { createStyleHook, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -19,7 +19,7 @@ import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column, Row } from '../common/Stack';
 import { GuideRequestNotices } from './GuideRequestNotices';
 
-const COVER_HEIGHT = 150;
+const COVER_HEIGHT = 176;
 const PORTRAIT_SIZE = 104;
 
 export function GuideProfileSkeleton(): ReactElement {
@@ -43,9 +43,7 @@ export function GuideProfile({ guide }: { guide: Guide }): ReactElement {
     <ScreenBody>
       <Column gap="sm" align="center">
         <View style={[styles.cover, { backgroundColor: sky }]}>
-          <View style={styles.landscape}>
-            <Landscape />
-          </View>
+          <Landscape />
         </View>
         <View style={styles.portrait}>
           <Avatar name={guide.name} photoUrl={guide.photoUrl} size={PORTRAIT_SIZE} />
@@ -56,7 +54,7 @@ export function GuideProfile({ guide }: { guide: Guide }): ReactElement {
         <RatingLabel
           rating={guide.rating}
           ratingCount={guide.ratingCount}
-          details={[guide.distanceMi !== null && `${guide.distanceMi} mi away`]}
+          details={[formatGuideDistance(guide)]}
         />
         <Row isWrapping gap="sm" justify="center">
           <Badge icon="medal-outline" label={`Tier ${guide.tier}`} />
@@ -92,7 +90,6 @@ const useStyles = createStyleHook((colors) => ({
     overflow: 'hidden',
     borderRadius: radii.sheet,
   },
-  landscape: { height: 2 * COVER_HEIGHT },
   portrait: {
     marginTop: -0.7 * PORTRAIT_SIZE,
     padding: spacing.xs,

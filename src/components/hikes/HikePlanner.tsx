@@ -13,6 +13,7 @@ import { Card } from '../common/Card';
 import { ScreenBody } from '../common/ScreenBody';
 import { ScreenFooter } from '../common/ScreenFooter';
 import { Column, Row } from '../common/Stack';
+import { StateMessage } from '../common/StateMessage';
 import { PlaceThumbnail } from '../places/PlaceThumbnail';
 import { DaylightChart } from './DaylightChart';
 import { DaylightNotice } from './DaylightNotice';
@@ -71,6 +72,13 @@ export function HikePlanner({ place }: { place: Place }): ReactElement {
           </Column>
         </Row>
         <HikeInputs place={place} {...planState} />
+        {!schedule && (
+          <StateMessage
+            icon="map-marker-distance"
+            title="How far are you going?"
+            message="We’ll work out when you’re back, and whether it’s still light."
+          />
+        )}
         {schedule && (
           <>
             <Card>
