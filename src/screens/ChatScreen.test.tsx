@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 import openApi from '../../server/openapi.json';
 import {
   emitMessage,
@@ -186,6 +186,19 @@ it('keeps the history and warns when a refresh fails', async () => {
 
   expect(screen.getByText('We couldn’t check for new messages.')).toBeOnTheScreen();
   expect(screen.getByText('Use the main lot')).toBeOnTheScreen();
+});
+
+it('hides a notice while the keyboard is open', async () => {
+  const { network } = await renderChat({ messages: [{ body: 'Use the main lot' }] });
+  network.routes[LIST_MESSAGES_ROUTE] = createProblemResponse(503);
+  await advanceTime(11_000);
+  const keyboardEvent = { endCoordinates: { screenY: 308, height: 260 } };
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 it('renders only the latest of 3,000 messages', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Trip } from '../../lib/trips';
 import { isTripEnded } from '../../lib/tripStatus';
@@ -22,8 +23,10 @@ export function ChatNotice({
 }: ChatNoticeProps): ReactElement | null {
   const { links } = useServices();
   const isOnline = useIsOnline();
+  // Above a keyboard, a small phone has no room for both a notice and the messages.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isPermissionMissing = useNotificationPermission() === 'denied' && !isTripEnded(trip);
-  if (!isOnline || !(hasRefreshFailed || isPermissionMissing)) {
+  if (!isOnline || isKeyboardVisible || !(hasRefreshFailed || isPermissionMissing)) {
     return null;
   }
   return (

@@ -43,7 +43,7 @@ export function Conversation({ trip, listRef }: ConversationProps): ReactElement
         onRetry={messagesQuery.refetch}
       />
       {hasEntries ? (
-        <MessageList ref={listRef} entries={entries} />
+        <MessageList ref={listRef} trip={trip} entries={entries} />
       ) : (
         <ScreenBody>
           <QueryBoundary query={messagesQuery} subject="your messages" skeleton={<ChatSkeleton />}>

@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { createStyleHook, useTheme } from '../../styles/theme';
 import { spacing, textVariants, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 
 /** Leaves room for the header and the keyboard on a small phone. Longer text scrolls. */
 const MAX_HEIGHT_RATIO = 0.17;
+
+/** Keeps scrolled text clear of the border. */
+const BOX_PADDING = 6;
 
 interface MessageFieldProps {
   value: string;
@@ -20,44 +23,45 @@ export function MessageField({ isInvalid, ...inputProps }: MessageFieldProps): R
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_RATIO;
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <TextInput
-      multiline
-      aria-label="Message"
-      placeholder="Message"
-      placeholderTextColor={colors.textMuted}
-      cursorColor={colors.secondary}
-      keyboardAppearance={scheme}
-      maxFontSizeMultiplier={2}
-      onFocus={() => setIsFocused(true)}
-      onBlur={() => setIsFocused(false)}
-      style={[
-        styles.input,
-        isFocused && styles.focused,
-        isInvalid && styles.invalid,
-        { maxHeight },
-      ]}
-      {...inputProps}
-    />
+    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <TextInput
+        multiline
+        aria-label="Message"
+        placeholder="Message"
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.secondary}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        hitSlop={BOX_PADDING}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { maxHeight }]}
+        {...inputProps}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  input: {
+  box: {
     flex: 1,
-    minWidth: 0,
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 13,
+    justifyContent: 'center',
+    paddingVertical: BOX_PADDING,
     borderRadius: TOUCH_TARGET_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
-    color: colors.text,
-    fontSize: textVariants.body.fontSize,
-    // The border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   focused: { borderColor: colors.secondary },
   invalid: { borderColor: colors.danger },
+  input: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 7,
+    color: colors.text,
+    fontSize: textVariants.body.fontSize,
+    // The box's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

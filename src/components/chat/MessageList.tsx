@@ -1,9 +1,11 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { ChatEntry } from '../../hooks/chat/useChatEntries';
+import type { Trip } from '../../lib/trips';
 import { spacing } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
 import { Column } from '../common/Stack';
+import { ChatIntroduction } from './ChatIntroduction';
 import { MessageRow } from './MessageRow';
 
 /** Within this distance of the latest message, the list scrolls to each new one. */
@@ -16,13 +18,14 @@ export interface MessageListHandle {
 }
 
 interface MessageListProps {
+  trip: Trip;
   /** Newest first. */
   entries: ChatEntry[];
   ref: Ref<MessageListHandle>;
 }
 
 /** An inverted list, which keeps the latest message in view when the keyboard opens. */
-export function MessageList({ entries, ref }: MessageListProps): ReactElement {
+export function MessageList({ trip, entries, ref }: MessageListProps): ReactElement {
   const listRef = useRef<FlatList<ChatEntry>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
 
@@ -41,6 +44,7 @@ export function MessageList({ entries, ref }: MessageListProps): ReactElement {
         renderItem={({ item, index }) => (
           <MessageRow {...item} previousSentAt={entries[index + 1]?.sentAt} />
         )}
+        ListFooterComponent={<ChatIntroduction trip={trip} />}
         initialNumToRender={20}
         windowSize={7}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
@@ -64,5 +68,5 @@ export function MessageList({ entries, ref }: MessageListProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.xs },
-  latestButton: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
+  latestButton: { position: 'absolute', bottom: spacing.sm, right: spacing.lg },
 });

@@ -1,10 +1,16 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { countContiguousMessages, mergeMessages, type Message } from '../../lib/messages';
 
-export const MESSAGES_QUERY_KEY = ['messages'];
+const MESSAGES_QUERY_KEY = ['messages'];
 
 export function buildMessagesQueryKey(tripId: string): QueryKey {
   return [...MESSAGES_QUERY_KEY, tripId];
+}
+
+/** Also replaces a first request that is still in flight, which invalidation alone would reuse. */
+export async function refetchMessages(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: MESSAGES_QUERY_KEY });
+  await queryClient.invalidateQueries({ queryKey: MESSAGES_QUERY_KEY });
 }
 
 export function listCachedMessages(queryClient: QueryClient, tripId: string): Message[] {

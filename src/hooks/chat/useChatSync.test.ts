@@ -190,6 +190,18 @@ it('fetches only the missed messages when the socket connects', async () => {
   expect(network.listRequests(LIST_MESSAGES_ROUTE).at(-1).query.get('afterSequence')).toBe('1');
 });
 
+it('fetches again when the socket connects during the first request', async () => {
+  const routes = { [LIST_MESSAGES_ROUTE]: () => new Promise(() => {}) };
+  const { services, network, chatServer } = await renderChat({ routes });
+  chatServer.addMessage({ body: 'Missed' });
+  Object.assign(network.routes, chatServer.routes);
+
+  await connectSocket(services);
+  await flushPendingWork();
+
+  expect(screen.getByText('Missed')).toBeOnTheScreen();
+});
+
 it('fetches a message whose sequence a frame skips', async () => {
   const { services, chatServer } = await renderChat();
   await emitMessage(services, chatServer.addMessage({ body: 'First' }));

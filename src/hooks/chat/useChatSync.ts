@@ -6,7 +6,7 @@ import { useActiveTrip } from '../trips/useActiveTrip';
 import { useConnectListener, useFrameListener, useIsSocketConnected } from '../trips/useTripSocket';
 import { useApi } from '../useApi';
 import { useStorePersistence } from '../useStorePersistence';
-import { MESSAGES_QUERY_KEY, storeMessage } from './messageCache';
+import { refetchMessages, storeMessage } from './messageCache';
 import { useMessageDelivery } from './useMessageDelivery';
 import { buildMessagesQueryOptions } from './useMessages';
 
@@ -35,7 +35,7 @@ export function useChatSync(): void {
   useStorePersistence(useChatStore, 'chat');
   useActiveTripMessages();
   useMessageDelivery();
-  useConnectListener(() => queryClient.invalidateQueries({ queryKey: MESSAGES_QUERY_KEY }));
+  useConnectListener(() => refetchMessages(queryClient));
   useFrameListener((frame) => {
     if (frame.type === 'chat.message') {
       storeMessage(queryClient, frame.message);
