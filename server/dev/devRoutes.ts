@@ -1,9 +1,9 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
 import { DAY_MS } from '../src/clock.js';
+import type { Dependencies } from '../src/dependencies.js';
 import { describeJsonBody } from '../src/http/openApi.js';
 import { createRouter, type Router } from '../src/http/router.js';
-import { runJobsOnce } from '../src/jobs.js';
 import { tripJobs } from '../src/modules/trips/jobs.js';
 import type { DevClock } from './devClock.js';
 import type { FakeServices } from './fakeServices.js';
@@ -15,6 +15,18 @@ const clockAdvanceSchema = z.object({
     .max(3650 * DAY_MS),
 });
 const chargeOutcomeSchema = z.object({ outcome: z.enum(['decline', 'timeout']) });
+
+/** A job skips the trips that the worker has claimed, so this also waits for their locks. */
+async function processTripDeadlines(dependencies: Dependencies): Promise<void> {
+  const tripsWithDeadline = dependencies.db
+    .selectFrom('trips')
+    .select('id')
+    .where('nextDeadlineAt', 'is not', null);
+  for (const job of tripJobs) {
+    await job.run(dependencies);
+    await tripsWithDeadline.forShare().execute();
+  }
+}
 
 export function createDevRouter(clock: DevClock, { processor, mailServer }: FakeServices): Router {
   const router = createRouter();
@@ -28,7 +40,7 @@ export function createDevRouter(clock: DevClock, { processor, mailServer }: Fake
     }),
     async (c) => {
       await clock.advanceTime(c.req.valid('json').advanceMs);
-      await runJobsOnce(c.var.dependencies, tripJobs);
+      await processTripDeadlines(c.var.dependencies);
       return c.json({ now: clock.now() });
     },
   );
