@@ -123,6 +123,17 @@ describe('guides who become free', () => {
     expect(await trip.findOfferedGuideId()).toBe('maya');
   });
 
+  it('stops counting a skipped guide who accepts the other trip', async () => {
+    const earlierTrip = await createTripInStatus('matching');
+    const trip = await requestTrip();
+    expect((await trip.getState()).eligibleGuideCount).toBe(1);
+
+    await earlierTrip.advanceTo('accepted');
+    await advanceTime(5 * SECOND_MS);
+
+    expect((await trip.getState()).eligibleGuideCount).toBe(0);
+  });
+
   it('offers a free guide the trip that has waited longest', async () => {
     const olderTrip = await requestTrip();
     await advanceTime(SECOND_MS);

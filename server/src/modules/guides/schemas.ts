@@ -14,8 +14,6 @@ import { BACKGROUND_CHECK_RESULTS } from './tables.js';
 
 export const guideIdSchema = createTextSchema({ max: 100 });
 
-export const hourlyRateSchema = z.int().min(100).max(1_000_000);
-
 export const referralCodeSchema = createTextSchema({ min: 0, max: 100 }).toUpperCase();
 
 export const guideSchema = z
@@ -85,7 +83,7 @@ export const guideInputSchema = z
     activities: z.array(activityKeySchema).min(1).max(100),
     backgroundCheck: z.enum(BACKGROUND_CHECK_RESULTS),
     referralCode: referralCodeSchema.min(1),
-    baseRateCents: hourlyRateSchema,
+    baseRateCents: z.int().min(100).max(100_000),
     isAvailable: z.boolean(),
     lat: latitudeSchema
       .nullish()

@@ -12,7 +12,6 @@ import {
   COORDINATE_PAIR_ISSUE,
   guideIdSchema,
   hasBothOrNoCoordinates,
-  hourlyRateSchema,
   referralCodeSchema,
 } from '../guides/schemas.js';
 import { activityKeySchema, placeIdSchema } from '../places/schemas.js';
@@ -32,7 +31,7 @@ const tripFormSchema = z
     referralCode: referralCodeSchema.nullish(),
     requestedGuideId: guideIdSchema.nullish(),
     acceptHigherTier: z.boolean().optional(),
-    maxRateCents: hourlyRateSchema.nullish().describe('The hourly limit for higher-tier guides.'),
+    maxRateCents: z.int32().min(0).nullish().describe('The hourly limit for higher-tier guides.'),
     notes: createTextSchema({ min: 0, max: 1000 }).nullish(),
     lat: latitudeSchema.nullish().describe('Where the explorer is. It is checked and not stored.'),
     lon: longitudeSchema.nullish(),
