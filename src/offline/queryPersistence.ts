@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryMeta } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../services/storage';
 import { buildUserKey } from './storageKeys';
@@ -7,8 +7,26 @@ import { buildUserKey } from './storageKeys';
 /** Spread into a query's options to keep its data across restarts. */
 export const PERSISTED_QUERY_OPTIONS = { gcTime: Infinity, meta: { isPersisted: true } } as const;
 
+/** Like `PERSISTED_QUERY_OPTIONS`, for an array of which only the last `maxItemCount` are kept. */
+export function buildPersistedListOptions(maxItemCount: number): {
+  gcTime: number;
+  meta: QueryMeta;
+} {
+  return { ...PERSISTED_QUERY_OPTIONS, meta: { ...PERSISTED_QUERY_OPTIONS.meta, maxItemCount } };
+}
+
 /** Android cannot read a value above 2 MB, and a character takes up to three bytes. */
 export const MAX_CACHE_CHARACTER_COUNT = 600_000;
+
+type DehydratedQuery = PersistedClient['clientState']['queries'][number];
+
+function truncateListData(query: DehydratedQuery): DehydratedQuery {
+  const { meta, state } = query;
+  if (typeof meta?.maxItemCount !== 'number' || !Array.isArray(state.data)) {
+    return query;
+  }
+  return { ...query, state: { ...state, data: state.data.slice(-meta.maxItemCount) } };
+}
 
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_CHARACTER_COUNT`. */
 function serializeNewestQueries(client: PersistedClient): string {
@@ -17,7 +35,7 @@ function serializeNewestQueries(client: PersistedClient): string {
   );
   const queries = [];
   let remainingCharacterCount = MAX_CACHE_CHARACTER_COUNT;
-  for (const query of newestFirst) {
+  for (const query of newestFirst.map(truncateListData)) {
     const characterCount = JSON.stringify(query).length;
     if (characterCount <= remainingCharacterCount) {
       // A failed refetch leaves an error beside the data, and errors do not survive JSON.

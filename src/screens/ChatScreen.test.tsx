@@ -20,6 +20,7 @@ import { DAY_MS } from '../utils/duration';
 
 const CHAT_PARAMS = { tripId: 'trip-1' };
 const CACHE_WRITE_DELAY_MS = 2000;
+const LONG_HISTORY = Array.from({ length: 3000 }, (_, index) => ({ body: `Note ${index + 1}` }));
 
 enableFakeTimers('2027-01-09T16:41:00Z');
 
@@ -154,15 +155,15 @@ it('still shows the draft when the trip ends', async () => {
   expect(await screen.findByText('I left my hat')).toBeOnTheScreen();
 });
 
-it('shows the history offline after a restart', async () => {
-  const { services, network } = await renderChat({ messages: [{ body: 'Use the main lot' }] });
+it('shows the latest of 3,000 messages offline after a restart', async () => {
+  const { services, network } = await renderChat({ messages: LONG_HISTORY });
   await advanceTime(CACHE_WRITE_DELAY_MS);
   await setOnline(network, false);
 
   await restartApp(services);
   await openScreen('Chat', CHAT_PARAMS);
 
-  expect(await screen.findByText('Use the main lot')).toBeOnTheScreen();
+  expect(await screen.findByText('Note 3000')).toBeOnTheScreen();
 });
 
 it('loads the history on Retry after a failure', async () => {
@@ -202,9 +203,7 @@ it('hides a notice while the keyboard is open', async () => {
 });
 
 it('renders only the latest of 3,000 messages', async () => {
-  const messages = Array.from({ length: 3000 }, (_, index) => ({ body: `Note ${index + 1}` }));
-
-  await renderChat({ messages });
+  await renderChat({ messages: LONG_HISTORY });
 
   expect(await screen.findByText('Note 3000')).toBeOnTheScreen();
   expect(screen.getAllByText(/^Note/).length).toBeLessThan(50);

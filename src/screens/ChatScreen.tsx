@@ -21,6 +21,7 @@ function ChatLayout({ trip, children }: { trip: Trip; children: ReactNode }): Re
   const statusLabel = useLiveStatusLabel(trip);
   return (
     <Screen
+      isFooterDocked
       title={guide?.name ?? 'Trip chat'}
       subtitle={statusLabel}
       headerLeading={guide && <Avatar name={guide.name} photoUrl={guide.photoUrl} size={44} />}

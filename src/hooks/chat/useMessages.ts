@@ -12,9 +12,12 @@ import {
   mergeMessages,
   type Message,
 } from '../../lib/messages';
-import { PERSISTED_QUERY_OPTIONS } from '../../offline/queryPersistence';
+import { buildPersistedListOptions } from '../../offline/queryPersistence';
 import { useApi } from '../useApi';
 import { buildMessagesQueryKey, listCachedMessages } from './messageCache';
+
+/** This many messages of the maximum length fit in the stored cache, with room for the trips. */
+const MAX_PERSISTED_MESSAGE_COUNT = 200;
 
 export function buildMessagesQueryOptions(
   api: ApiClient,
@@ -22,7 +25,7 @@ export function buildMessagesQueryOptions(
   tripId: string,
 ): UseQueryOptions<Message[]> {
   return {
-    ...PERSISTED_QUERY_OPTIONS,
+    ...buildPersistedListOptions(MAX_PERSISTED_MESSAGE_COUNT),
     queryKey: buildMessagesQueryKey(tripId),
     staleTime: 0,
     async queryFn() {
