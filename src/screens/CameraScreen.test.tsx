@@ -78,6 +78,19 @@ describe('review', () => {
     await waitFor(() => expect(listUploads()).toHaveLength(1));
   });
 
+  it('saves the photo when the screen closes before the review', async () => {
+    const graphics = await services.loadGraphics();
+    let resolveGraphics;
+    services.loadGraphics = () => new Promise((resolve) => (resolveGraphics = resolve));
+    await renderCamera();
+    await pressShutter();
+
+    await pressButton('Close');
+    await act(async () => resolveGraphics(graphics));
+
+    await waitFor(() => expect(listUploads()).toHaveLength(1));
+  });
+
   it('uploads the photo although the library copy fails', async () => {
     services.photoLibrary.savePhoto.mockRejectedValue(new Error('E_UNABLE_TO_SAVE'));
     await renderCamera();

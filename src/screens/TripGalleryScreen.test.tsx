@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
+import { createTripFixture } from '../../test/fixtures/tripFixture';
 import { pressButton } from '../../test/interactions';
 import {
   createPhotoFixture,
@@ -10,6 +11,7 @@ import {
   TRIP_PARAMS,
 } from '../../test/photoSteps';
 import { openScreen, restartApp } from '../../test/renderApp';
+import { createTripRoutes } from '../../test/tripEvents';
 import { buildUserKey } from '../offline/storageKeys';
 
 it('offers the camera when the trip has no photos', async () => {
@@ -18,6 +20,16 @@ it('offers the camera when the trip has no photos', async () => {
   await pressButton('Take a photo');
 
   expect(await screen.findByTestId('cameraView')).toBeOnTheScreen();
+});
+
+it('offers no camera after the trip has ended', async () => {
+  const routes = createTripRoutes(createTripFixture({ status: 'completed' }));
+
+  await renderPhotoScreen('TripGallery', { routes });
+
+  await screen.findByText('Zapata Falls Trail');
+  await screen.findByText('No photos yet');
+  expect(screen.queryByRole('button', { name: /Camera|Take a photo/ })).toBeNull();
 });
 
 it('lists the photos of every page', async () => {

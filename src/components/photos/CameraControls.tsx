@@ -12,7 +12,7 @@ import { Touchable } from '../common/Touchable';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const SHUTTER_SIZE = 78;
-const SIDE_CONTROL_SIZE = 56;
+const SIDE_CONTROL_SIZE = 52;
 
 interface CameraControlsProps {
   tripId: string;
@@ -40,7 +40,7 @@ export function CameraControls({
         aria-label="Trip photos"
         disabled={isCapturing}
         onPress={() => navigation.navigate('TripGallery', { tripId }, { pop: true })}
-        style={[styles.sideControl, styles.galleryButton]}
+        style={styles.galleryButton}
       >
         {latestPhoto ? (
           <PhotoThumbnail photo={latestPhoto} />
@@ -77,6 +77,8 @@ export function CameraControls({
 const useStyles = createStyleHook((colors) => ({
   sideControl: { width: SIDE_CONTROL_SIZE, height: SIDE_CONTROL_SIZE },
   galleryButton: {
+    width: SIDE_CONTROL_SIZE,
+    minHeight: SIDE_CONTROL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,

@@ -11,11 +11,12 @@ import { Badge } from '../common/Badge';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column, Row } from '../common/Stack';
+import { PHOTO_ASPECT_RATIO } from './photoLayout';
 import { PhotoTile } from './PhotoTile';
 import { UploadNotices } from './UploadNotices';
 import { countPhotos, UPLOAD_STATUSES } from './uploadStatuses';
 
-const COLUMN_COUNT = 3;
+const COLUMN_COUNT = 2;
 
 interface PhotoGridProps {
   tripId: string;
@@ -57,13 +58,13 @@ export function PhotoGrid({ tripId, photos, error, onRefresh }: PhotoGridProps):
 
 export function PhotoGridSkeleton(): ReactElement {
   const gridWidth = useSafeAreaFrame().width - 2 * spacing.md;
-  const tileSize = Math.floor(gridWidth / COLUMN_COUNT) - spacing.sm;
+  const tileWidth = Math.floor(gridWidth / COLUMN_COUNT) - spacing.sm;
   return (
     <Skeleton style={styles.skeleton}>
       <SkeletonBlock width="30%" height={22} />
       <Row isWrapping gap="sm">
-        {Array.from({ length: 3 * COLUMN_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} width={tileSize} height={tileSize} />
+        {Array.from({ length: 2 * COLUMN_COUNT }, (_, index) => (
+          <SkeletonBlock key={index} width={tileWidth} height={tileWidth / PHOTO_ASPECT_RATIO} />
         ))}
       </Row>
     </Skeleton>

@@ -6,9 +6,10 @@ import { createStyleHook, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { Icon } from '../common/Icon';
 import { TONES } from '../common/tones';
+import { PHOTO_ASPECT_RATIO } from './photoLayout';
 import { UPLOAD_STATUSES } from './uploadStatuses';
 
-/** A square as wide as its parent, with a status icon until the photo is uploaded. */
+/** Is as wide as its parent, and has a status icon until the photo is uploaded. */
 export function PhotoThumbnail({ photo }: { photo: GalleryPhoto }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -33,7 +34,7 @@ export function PhotoThumbnail({ photo }: { photo: GalleryPhoto }): ReactElement
 const useStyles = createStyleHook((colors) => ({
   frame: {
     width: '100%',
-    aspectRatio: 1,
+    aspectRatio: PHOTO_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

@@ -4,9 +4,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { createStyleHook, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { Column } from '../common/Stack';
-
-/** The shape of the photo, so that the viewfinder shows all of it and no more. */
-const PHOTO_ASPECT_RATIO = 3 / 4;
+import { PHOTO_ASPECT_RATIO } from './photoLayout';
 
 interface ViewfinderLayoutProps {
   isStarting: boolean;

@@ -31,6 +31,7 @@ export function useCreateDraft({
   id: tripId,
   place,
 }: Trip): UseMutationResult<PhotoDraft, Error, CapturePhoto> {
+  const navigation = useNavigation();
   const { photoFiles, loadGraphics } = useServices();
   const queue = usePhotoQueue();
   const userId = useUser().id;
@@ -42,7 +43,9 @@ export function useCreateDraft({
       const { full, thumbnail } = renderPhoto(graphics, capturedBase64, { place, takenAt });
       const fileUri = await photoFiles.writeFile(buildPhotoPath(userId, clientId, 'full'), full);
       await photoFiles.writeFile(buildPhotoPath(userId, clientId, 'thumbnail'), thumbnail);
-      await queue.addItem({ clientId, tripId, takenAt: takenAt.toISOString(), status: 'draft' });
+      // An explorer who has left the screen in the meantime gets no review.
+      const status = navigation.isFocused() ? 'draft' : 'queued';
+      await queue.addItem({ clientId, tripId, takenAt: takenAt.toISOString(), status });
       return { clientId, fileUri };
     },
   });
