@@ -17,6 +17,9 @@ import { LandManagerCard } from './LandManagerCard';
 import { PlaceFigures } from './PlaceFigures';
 import { PlaceLocationMap } from './PlaceLocationMap';
 
+/** A longer name would take over two lines of the title font. */
+const MAX_TITLE_LENGTH = 40;
+
 /** The content of Place Detail below its photos. */
 export function PlaceOverview({ place }: { place: PlaceDetail }): ReactElement {
   const navigation = useNavigation();
@@ -28,7 +31,10 @@ export function PlaceOverview({ place }: { place: PlaceDetail }): ReactElement {
   return (
     <>
       <Column gap="xs">
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={place.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        >
           {place.name}
         </AppText>
         <RatingLabel
