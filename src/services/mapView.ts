@@ -16,7 +16,7 @@ export interface MapViewHandle {
 
 export interface MapViewProps {
   ref: Ref<MapViewHandle>;
-  /** Read once. Remount the view to change it. */
+  /** Must not change. Remount the view for another style. */
   mapStyle: StyleSpecification;
   initialCamera: MapCamera;
   isInteractive: boolean;

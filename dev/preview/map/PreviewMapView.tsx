@@ -51,6 +51,8 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
     const map = createMap(container);
     map.touchZoomRotate.disableRotation();
     map.keyboard.disableRotation();
+    // A phone's map takes no keyboard focus.
+    map.getCanvas().tabIndex = -1;
     map.on('style.load', () => setLoadedMap(map));
     map.on('click', (event) => handleClick(event));
     map.on('moveend', (event) => {

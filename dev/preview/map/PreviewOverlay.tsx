@@ -1,8 +1,10 @@
-import type { GeoJSONSource } from 'maplibre-gl';
+import type { GeoJSONSource, Map } from 'maplibre-gl';
 import { useEffectEvent, useLayoutEffect } from 'react';
 
 import type { OverlayProps } from '../../../src/services/mapView';
 import { useMap } from './mapContext';
+
+type PaintPropertyName = Parameters<Map['setPaintProperty']>[1];
 
 // Layout effects are cleaned up before PreviewMapView's passive effect removes the map.
 export function PreviewOverlay({ id, data, layers, beforeLayerId }: OverlayProps): null {
@@ -32,7 +34,7 @@ export function PreviewOverlay({ id, data, layers, beforeLayerId }: OverlayProps
     for (const layer of layers) {
       map.setFilter(layer.id, layer.filter);
       for (const [name, value] of Object.entries(layer.paint ?? {})) {
-        map.setPaintProperty(layer.id, name, value);
+        map.setPaintProperty(layer.id, name as PaintPropertyName, value);
       }
     }
   }, [map, layers]);

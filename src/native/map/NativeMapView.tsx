@@ -29,8 +29,6 @@ export function NativeMapView({
   children,
 }: MapViewProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
-  // Map serializes a style object on every render, but passes a string through.
-  const [styleJson] = useState(() => JSON.stringify(mapStyle));
   const [initialViewState] = useState<InitialViewState>({
     center: toPosition(initialCamera.center),
     zoom: initialCamera.zoom,
@@ -50,7 +48,7 @@ export function NativeMapView({
   return (
     <Map
       testID="map-view"
-      mapStyle={styleJson}
+      mapStyle={mapStyle}
       // A SurfaceView ignores rounded corners and screen transitions.
       androidView="texture"
       attribution={false}

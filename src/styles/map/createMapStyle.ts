@@ -1,6 +1,29 @@
-import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type {
+  LayerSpecification,
+  SourceSpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 import type { Theme } from '../theme';
-import { CATALOG_SOURCE_ID, FIRST_LABEL_LAYER_ID, FIRST_WATER_LAYER_ID } from './layerIds';
+import basemapManifest from './basemapManifest.json';
+import { createLandUnitLayers, createRoadLayers } from './catalogLayers';
+import { createLabelLayers } from './labelLayers';
+import {
+  CATALOG_SOURCE_ID,
+  NATIONAL_RELIEF_SOURCE_ID,
+  NATIONAL_VECTOR_SOURCE_ID,
+} from './layerIds';
+import { mapColors, reliefPaints } from './mapColors';
+import { createBorderLayers, createContourLayer, createWaterLayers } from './terrainLayers';
+
+const CATALOG_MAX_ZOOM = 14;
+
+/** A bundled source's ID is also the name of its archive. */
+const REGION_VECTOR_SOURCE_IDS = basemapManifest.regions.map(({ id }) => `${id}-vectors`);
+const VECTOR_SOURCE_IDS = [NATIONAL_VECTOR_SOURCE_ID, ...REGION_VECTOR_SOURCE_IDS];
+const RELIEF_SOURCE_IDS = [
+  NATIONAL_RELIEF_SOURCE_ID,
+  ...basemapManifest.regions.map(({ id }) => `${id}-relief`),
+];
 
 interface MapStyleOptions {
   theme: Theme;
@@ -9,16 +32,47 @@ interface MapStyleOptions {
   apiUrl: string;
 }
 
-export function createMapStyle({ theme, apiUrl }: MapStyleOptions): StyleSpecification {
+function createSources({ assetUrl, apiUrl }: MapStyleOptions): Record<string, SourceSpecification> {
+  const sources: Record<string, SourceSpecification> = {
+    [CATALOG_SOURCE_ID]: {
+      type: 'vector',
+      tiles: [`${apiUrl}/tiles/{z}/{x}/{y}`],
+      maxzoom: CATALOG_MAX_ZOOM,
+    },
+  };
+  for (const id of VECTOR_SOURCE_IDS) {
+    sources[id] = { type: 'vector', url: `pmtiles://${assetUrl}/${id}.pmtiles` };
+  }
+  for (const id of RELIEF_SOURCE_IDS) {
+    sources[id] = { type: 'raster', url: `pmtiles://${assetUrl}/${id}.pmtiles`, tileSize: 512 };
+  }
+  return sources;
+}
+
+export function createMapStyle(options: MapStyleOptions): StyleSpecification {
+  const { scheme } = options.theme;
+  const colors = mapColors[scheme];
+  const reliefLayers = RELIEF_SOURCE_IDS.map((source): LayerSpecification => ({
+    id: source,
+    type: 'raster',
+    source,
+    paint: reliefPaints[scheme],
+  }));
+
   return {
     version: 8,
-    sources: {
-      [CATALOG_SOURCE_ID]: { type: 'vector', tiles: [`${apiUrl}/tiles/{z}/{x}/{y}`], maxzoom: 14 },
-    },
+    glyphs: `${options.assetUrl}/glyphs/{fontstack}/{range}.pbf`,
+    sprite: `${options.assetUrl}/sprite`,
+    sources: createSources(options),
     layers: [
-      { id: 'land', type: 'background', paint: { 'background-color': theme.colors.mapLand } },
-      { id: FIRST_WATER_LAYER_ID, type: 'background', paint: { 'background-opacity': 0 } },
-      { id: FIRST_LABEL_LAYER_ID, type: 'background', paint: { 'background-opacity': 0 } },
+      { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
+      ...reliefLayers,
+      ...createLandUnitLayers(colors),
+      ...REGION_VECTOR_SOURCE_IDS.map((source) => createContourLayer(source, colors)),
+      ...createWaterLayers(colors),
+      ...createBorderLayers(colors),
+      ...createRoadLayers(colors),
+      ...createLabelLayers(REGION_VECTOR_SOURCE_IDS, colors),
     ],
   };
 }
