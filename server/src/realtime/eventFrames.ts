@@ -4,7 +4,8 @@ import { findMessage, listMessages, MESSAGE_PAGE_SIZE } from '../modules/chat/qu
 import type { MessageRow } from '../modules/chat/tables.js';
 import { findAlert } from '../modules/emergency/queries.js';
 import { createNotification } from '../modules/notifications/service.js';
-import { findPartnerTrip, findTrip } from '../modules/trips/views.js';
+import { findPartnerTrip } from '../modules/trips/partnerViews.js';
+import { findTrip } from '../modules/trips/views.js';
 import type { ChatEvent, ContentEvent } from './events.js';
 import type { ExplorerFrame, PartnerFrame } from './frameSchemas.js';
 

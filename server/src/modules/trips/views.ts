@@ -46,5 +46,3 @@ export async function findTrip(db: Database, id: string, now: Date): Promise<Tri
   const trip = await findTripRow(db, { id });
   return trip && loadTrip(db, trip, now);
 }
-
-export { findPartnerTrip } from './partnerViews.js';
