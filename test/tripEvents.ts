@@ -17,7 +17,10 @@ export function createTripRoutes(...trips) {
       nextCursor: null,
     }),
     ...Object.fromEntries(
-      trips.map((trip) => [`GET /trips/${trip.id}`, () => advanceServerTime(trip)]),
+      trips.flatMap((trip) => [
+        [`GET /trips/${trip.id}`, () => advanceServerTime(trip)],
+        [`GET /trips/${trip.id}/photos`, { items: [], nextCursor: null }],
+      ]),
     ),
   };
 }

@@ -53,7 +53,10 @@ export function reconcileTrip(queryClient: QueryClient, receivedTrip: Trip): Tri
   if (cachedTrip && cachedTrip.status !== receivedTrip.status) {
     AccessibilityInfo.announceForAccessibility(getTripHeadline(receivedTrip));
   }
-  if ((cachedTrip?.chargeStatus === 'failed') !== (receivedTrip.chargeStatus === 'failed')) {
+  const hasFailedCharge = [cachedTrip, receivedTrip].some(
+    (trip) => trip?.chargeStatus === 'failed',
+  );
+  if (hasFailedCharge && cachedTrip?.version !== receivedTrip.version) {
     // A failed charge sets the user's `isPaymentBlocked`.
     void queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
   }

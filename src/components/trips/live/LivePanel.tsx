@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Trip, TripStatus } from '../../../lib/trips';
+import { isGuideTraveling } from '../../../lib/tripStatus';
 import { formatHourlyRate } from '../../../utils/money';
 import { AppText } from '../../common/AppText';
 import { Column } from '../../common/Stack';
 import { StepProgress } from '../../common/StepProgress';
 import { Touchable } from '../../common/Touchable';
 import { GuideSummary } from '../../guides/GuideSummary';
+import { TripPhotoStrip } from '../../photos/TripPhotoStrip';
 import { CancelTripButton } from '../CancelTripButton';
 import { TripActions } from '../TripActions';
 import { EndTripButton } from './EndTripButton';
@@ -54,6 +56,7 @@ export function LivePanel({ trip }: { trip: Trip }): ReactElement {
         </AppText>
       )}
       {status === 'in_progress' && <EndTripButton trip={trip} />}
+      {!isGuideTraveling(trip) && <TripPhotoStrip tripId={trip.id} />}
     </>
   );
 }

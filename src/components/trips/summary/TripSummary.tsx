@@ -7,6 +7,7 @@ import { DiscardGuard } from '../../common/DiscardGuard';
 import { Screen } from '../../common/Screen';
 import { ScreenBody } from '../../common/ScreenBody';
 import { SectionTitle } from '../../common/SectionTitle';
+import { TripPhotoStrip } from '../../photos/TripPhotoStrip';
 import { CancellationNotice, ChargeNotice } from './OutcomeNotices';
 import { RatingSection } from './RatingSection';
 import { Receipt } from './Receipt';
@@ -35,6 +36,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
             Tipping closes 48 hours after a trip.
           </AppText>
         )}
+        <TripPhotoStrip tripId={trip.id} />
         <SectionTitle>Trip details</SectionTitle>
         <TripLinks trip={trip} />
       </ScreenBody>
