@@ -1,4 +1,4 @@
-import { renderEntryPoint } from './renderEntryPoint';
+import { loadEntryPoint, renderEntryPoint } from './renderEntryPoint';
 import { screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { resolveDevelopmentUrl } from '../../dev/phone/developmentHost';
@@ -10,10 +10,11 @@ function setBundleUrl(scriptURL: string) {
   jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({ scriptURL });
 }
 
-it('shows the Welcome screen on the first launch', async () => {
-  setBundleUrl('http://localhost:8081/dev/index.bundle');
+setBundleUrl('http://localhost:8081/dev/index.bundle');
+loadEntryPoint('dev/index.js');
 
-  renderEntryPoint('dev/index.js');
+it('shows the Welcome screen on the first launch', async () => {
+  renderEntryPoint();
 
   expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
 });

@@ -129,8 +129,14 @@ export const nativeModules = {
   RNCCameraRollPermission: mockEventEmitterMethods(),
   NitroModules: { install: installNitro },
   RNSkiaModule: {
-    // A test that draws assigns the members of a real Skia API to this object.
-    install: () => Reflect.set(globalThis, 'SkiaApi', {}),
+    // Skia binds these methods as it loads. A test that draws assigns a real API over them.
+    install: () =>
+      Reflect.set(globalThis, 'SkiaApi', {
+        AnimatedImage: { MakeAnimatedImageFromEncoded: jest.fn() },
+        Image: { MakeImageFromEncoded: jest.fn() },
+        SVG: { MakeFromData: jest.fn() },
+        Typeface: { MakeFreeTypeFaceFromData: jest.fn() },
+      }),
   },
   RNGetRandomValues: {
     getRandomBase64: (byteCount: number) => randomBytes(byteCount).toString('base64'),

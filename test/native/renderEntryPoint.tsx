@@ -9,9 +9,16 @@ jest.spyOn(AppRegistry, 'registerComponent').mockImplementation((appName, provid
   return appName;
 });
 
-/** Loads `entryPath`, relative to the project root, and renders the component that it registers. */
-export function renderEntryPoint(entryPath: string) {
+/**
+ * Loads `entryPath`, relative to the project root. Call it outside any test, because transforming
+ * the app and its libraries can exceed the test timeout.
+ */
+export function loadEntryPoint(entryPath: string) {
   jest.requireActual(`../../${entryPath}`);
+}
+
+/** Renders the component that the loaded entry point has registered. */
+export function renderEntryPoint() {
   const Root = providerByAppName.get('Trailhail')!();
   render(<Root />);
 }
