@@ -3,6 +3,7 @@ import { rejectRequest } from '../../test/fakes/createPlaceRoutes';
 import {
   CAMPSITE,
   CAMPSITE_PIN,
+  createLakes,
   pressChip,
   renderFinder,
   submitSearch,
@@ -11,6 +12,8 @@ import {
 } from '../../test/finderSteps';
 import { pressButton } from '../../test/interactions';
 import { restartApp } from '../../test/renderApp';
+import { MAX_LISTED_PLACE_COUNT } from '../offline/placeCache';
+import { cacheListedPlaces } from '../stores/placeCacheStore';
 
 /** `TRAIL` is saved, and `CAMPSITE` has appeared in a search. */
 async function restartOffline() {
@@ -49,6 +52,21 @@ it('filters cached places by chip after an offline restart', async () => {
 
   expect(await screen.findByLabelText(/^Piñon Flats/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(TRAIL_PIN)).toBeNull();
+});
+
+it('keeps saved and opened places when searches overflow the cache', async () => {
+  const services = await renderFinder({ savedPlaces: [TRAIL] });
+  await submitSearch('flats');
+  await pressButton(CAMPSITE_PIN);
+  const lakes = createLakes(2 * MAX_LISTED_PLACE_COUNT).slice(2);
+  await act(async () => cacheListedPlaces(lakes));
+  await act(async () => services.network.setOnline(false));
+  await restartApp(services);
+
+  await submitSearch('f');
+
+  expect(await screen.findByLabelText(TRAIL_PIN)).toBeOnTheScreen();
+  expect(screen.getByLabelText(CAMPSITE_PIN)).toBeOnTheScreen();
 });
 
 it('shows cached matches while a request is unanswered', async () => {

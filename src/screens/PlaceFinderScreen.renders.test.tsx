@@ -15,13 +15,18 @@ const SPREAD_LAKES = [...createLakes(8, 0.06), { ...createLakes(9)[8], lat: 37.4
 
 const renderCard = jest.spyOn(placeSummaryModule, 'PlaceSummary');
 
-async function renderLakeSearch() {
+async function renderWithMarkerSpy(places) {
   const services = createFakeServices();
   const renderMarker = jest.spyOn(services.map, 'MarkerView');
-  await renderFinder({ services, places: SPREAD_LAKES });
+  await renderFinder({ services, places });
+  return { ...services, renderMarker };
+}
+
+async function renderLakeSearch() {
+  const services = await renderWithMarkerSpy(SPREAD_LAKES);
   await typeSearch('lak');
   await screen.findByLabelText('Show list of 9 places');
-  return { ...services, renderMarker };
+  return services;
 }
 
 /** Types one more letter, and waits for the search that it starts. */
@@ -58,19 +63,39 @@ it('renders no card for a keystroke that keeps the results', async () => {
   expect(renderCard).toHaveBeenCalledTimes(0);
 });
 
-it('renders no existing card again for a new page', async () => {
-  await renderFinder({ places: createLakes(45) });
-  await pressChip('Hiking');
-  renderCard.mockClear();
-  await pressButton('Show list of 45 places');
-  await screen.findByText('Lake 1');
+describe('a new list page', () => {
+  async function renderFirstPage() {
+    const services = await renderWithMarkerSpy(createLakes(45, 0.01));
+    await pressChip('Hiking');
+    renderCard.mockClear();
+    await pressButton('Show list of 45 places');
+    await screen.findByText('Lake 1');
+    return services;
+  }
 
-  await reachListEnd();
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  async function loadLastPage() {
+    await reachListEnd();
+    await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  }
 
-  const renderedIds = renderCard.mock.calls.map(([{ place }]) => place.id);
-  expect(renderedIds).toContain('1');
-  expect(renderedIds).toEqual([...new Set(renderedIds)]);
+  it('renders no existing card again', async () => {
+    await renderFirstPage();
+
+    await loadLastPage();
+
+    const renderedIds = renderCard.mock.calls.map(([{ place }]) => place.id);
+    expect(renderedIds).toContain('1');
+    expect(renderedIds).toHaveLength(new Set(renderedIds).size);
+  });
+
+  it('renders no marker', async () => {
+    const { renderMarker } = await renderFirstPage();
+    renderMarker.mockClear();
+
+    await loadLastPage();
+
+    expect(renderMarker).toHaveBeenCalledTimes(0);
+  });
 });
 
 it('renders no marker for a GPS fix', async () => {

@@ -100,6 +100,19 @@ it('searches nationwide until "Search this area"', async () => {
   expect(requests.map(({ query }) => query.has('bbox'))).toEqual([false, true]);
 });
 
+it('returns from an area without matches to the nationwide results', async () => {
+  const searchPlaces = ({ query }) => ({ items: query.has('bbox') ? [] : [TRAIL] });
+  const { map } = await renderFinder({ routes: { 'GET /places': searchPlaces } });
+  await submitSearch('zapata');
+  await act(async () => map.moveByGesture({ center: { lat: 40, lon: -110 }, zoom: 8 }));
+  await pressButton('Search this area');
+  await screen.findByText('No matches in this area.');
+
+  await pressButton('Search everywhere');
+
+  expect(await screen.findByLabelText(TRAIL_PIN)).toBeOnTheScreen();
+});
+
 it('clusters name results on the phone', async () => {
   await renderFinder({ places: createLakes(3) });
 

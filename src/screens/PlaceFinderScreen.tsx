@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { SOS_BUTTON_SIZE } from '../components/emergency/SosButton';
 import { FinderControls } from '../components/finder/FinderControls';
 import { FinderHeader } from '../components/finder/FinderHeader';
 import { FinderMap } from '../components/finder/FinderMap';
@@ -9,6 +10,7 @@ import { useFinderBackButton } from '../hooks/places/useFinderBackButton';
 import { usePlaceResults } from '../hooks/places/usePlaceResults';
 import { useFinderStore } from '../stores/finderStore';
 import { createStyleHook } from '../styles/theme';
+import { spacing } from '../styles/tokens';
 
 const ESTIMATED_PREVIEW_HEIGHT = 192;
 
@@ -43,6 +45,6 @@ export function PlaceFinderScreen(): ReactElement {
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1 },
-  mapLayer: { flex: 1, pointerEvents: 'box-none' },
+  mapLayer: { flex: 1, paddingBottom: SOS_BUTTON_SIZE + spacing.xl, pointerEvents: 'box-none' },
   listLayer: { flex: 1, backgroundColor: colors.background },
 }));

@@ -9,7 +9,7 @@ import {
 } from '../utils/mapCamera';
 import { addRecentSearch, setLastSearchedPoint } from './finderHistoryStore';
 
-const PLACE_ZOOM = 12.5;
+const PLACE_ZOOM = 13;
 
 export interface FinderViewport extends MapCamera {
   bbox: MapBounds;
@@ -99,6 +99,10 @@ export function submitQuery(text: string): void {
 export function searchVisibleArea(): void {
   const { query, viewport } = getState();
   setQuery(query, viewport?.bbox);
+}
+
+export function searchEverywhere(): void {
+  submitQuery(getState().query);
 }
 
 export function toggleActivity(activityKey: string): void {

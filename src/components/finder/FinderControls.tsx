@@ -81,6 +81,7 @@ interface FinderControlsProps {
 export function FinderControls({ results, bottomInset }: FinderControlsProps): ReactElement {
   const styles = useStyles();
   const isMapVisible = useFinderStore((state) => state.view === 'map');
+  const isAreaSearch = useFinderStore((state) => state.queryBbox !== undefined);
   const isMapEmpty = isMapVisible && !results.isLoading && results.totalCount === 0;
   return (
     <Row
@@ -96,7 +97,7 @@ export function FinderControls({ results, bottomInset }: FinderControlsProps): R
             color="onInverseSurface"
           />
           <AppText variant="detailStrong" color="onInverseSurface" style={styles.text}>
-            {EMPTY_MAP_HINTS[results.mode]}
+            {isAreaSearch ? 'No matches in this area.' : EMPTY_MAP_HINTS[results.mode]}
           </AppText>
         </Row>
       ) : (

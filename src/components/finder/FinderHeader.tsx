@@ -42,6 +42,6 @@ export function FinderHeader({ results }: { results: PlaceResults }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  header: { flexShrink: 1, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
   searchRow: { marginBottom: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { useIsAbroad } from '../../hooks/places/useIsAbroad';
 import type { PlaceResults } from '../../hooks/places/usePlaceResults';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { NetworkError } from '../../lib/apiErrors';
-import { searchVisibleArea, submitQuery, useFinderStore } from '../../stores/finderStore';
+import { searchEverywhere, searchVisibleArea, useFinderStore } from '../../stores/finderStore';
 import { spacing } from '../../styles/tokens';
 import { Chip } from '../common/Chip';
 import { Notice } from '../common/Notice';
@@ -40,7 +40,6 @@ function ConnectionNotice({ results }: { results: PlaceResults }): ReactElement 
 }
 
 function SearchAreaButton(): ReactElement | null {
-  const query = useFinderStore((state) => state.query);
   const hasMoved = useFinderStore((state) => state.hasMovedSinceSearch);
   const isAreaSearch = useFinderStore((state) => state.queryBbox !== undefined);
   if (!hasMoved && !isAreaSearch) {
@@ -62,7 +61,7 @@ function SearchAreaButton(): ReactElement | null {
           isFloating
           icon="earth"
           label="Search everywhere"
-          onPress={() => submitQuery(query)}
+          onPress={searchEverywhere}
         />
       )}
     </View>
@@ -90,6 +89,6 @@ export function FinderNotices({ results }: { results: PlaceResults }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  notices: { paddingTop: spacing.xs, pointerEvents: 'box-none' },
+  notices: { flexShrink: 1, paddingTop: spacing.xs, pointerEvents: 'box-none' },
   centered: { alignSelf: 'center' },
 });

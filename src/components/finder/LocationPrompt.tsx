@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { useEnableLocation } from '../../hooks/useLocationTracking';
 import { setLocationPromptDismissed, useFinderHistoryStore } from '../../stores/finderHistoryStore';
 import { followNextPosition } from '../../stores/finderStore';
@@ -36,7 +37,7 @@ export function LocationPrompt(): ReactElement | null {
   }
   const { icon, title, message, actionLabel } = PROMPTS[permission];
   return (
-    <Column style={styles.card}>
+    <ScrollView alwaysBounceVertical={false} style={styles.card}>
       <Row gap="md" style={styles.explanation}>
         <Icon name={icon} size={28} color="secondary" />
         <Column isFlexible accessible>
@@ -57,12 +58,13 @@ export function LocationPrompt(): ReactElement | null {
           }}
         />
       </Row>
-    </Column>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
   card: {
+    flexGrow: 0,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.floatingSurface,

@@ -97,5 +97,5 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.divider,
   },
   actions: { paddingHorizontal: 10, paddingTop: spacing.xs },
-  details: { flex: 1 },
+  details: { flexGrow: 1 },
 }));

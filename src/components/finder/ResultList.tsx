@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import type { PlaceResults } from '../../hooks/places/usePlaceResults';
 import { useHasPosition } from '../../hooks/places/usePosition';
 import type { Place } from '../../lib/places';
-import { clearChips, setQuery, setView, useFinderStore } from '../../stores/finderStore';
+import { useFinderStore } from '../../stores/finderStore';
 import { spacing } from '../../styles/tokens';
 import { formatCount, joinDetails } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 import { CardListSkeleton } from '../common/Skeleton';
-import { StateMessage } from '../common/StateMessage';
 import { SOS_BUTTON_SIZE } from '../emergency/SosButton';
 import { PlaceList } from '../places/PlaceList';
 import { PLACE_THUMBNAIL_SIZE } from '../places/PlaceSummary';
+import { EmptyResults } from './EmptyResults';
 
 function ResultCount({ results }: { results: PlaceResults }): ReactElement | null {
   const order = useHasPosition() ? 'nearest first' : 'from the map’s center';
@@ -30,62 +30,6 @@ function ResultCount({ results }: { results: PlaceResults }): ReactElement | nul
     <AppText aria-live="polite" variant="detail" color="textMuted" style={styles.count}>
       {isLoading ? 'Searching…' : summary}
     </AppText>
-  );
-}
-
-function EmptyResults({
-  results: { mode, isLoading, isFromCache },
-}: {
-  results: PlaceResults;
-}): ReactElement {
-  const hasChips = useFinderStore(
-    ({ activities, landTypes, isSavedOnly }) =>
-      isSavedOnly || activities.length + landTypes.length > 0,
-  );
-  if (isLoading) {
-    return <CardListSkeleton imageSize={PLACE_THUMBNAIL_SIZE} />;
-  }
-  if (mode === 'idle') {
-    return (
-      <StateMessage
-        icon="magnify"
-        title="Where to?"
-        message="Search or pick an activity to see places."
-      />
-    );
-  }
-  if (isFromCache) {
-    return (
-      <StateMessage
-        icon="cloud-off-outline"
-        title="No matches on your phone"
-        message="The full search needs a connection."
-      />
-    );
-  }
-  if (mode === 'area') {
-    return (
-      <StateMessage
-        icon="map-search-outline"
-        title="No places here"
-        message="Zoom out, move the map or change your filters."
-        action={{ label: 'Move the map', onPress: () => setView('map') }}
-      />
-    );
-  }
-  return (
-    <StateMessage
-      icon="map-search-outline"
-      title="No places match"
-      message={
-        hasChips ? 'Your filters may be hiding it.' : 'Check the spelling or try fewer words.'
-      }
-      action={
-        hasChips
-          ? { label: 'Clear filters', onPress: clearChips }
-          : { label: 'Start over', onPress: () => setQuery('') }
-      }
-    />
   );
 }
 

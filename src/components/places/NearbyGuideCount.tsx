@@ -14,7 +14,7 @@ export function NearbyGuideCount({ place }: { place: Place }): ReactElement | nu
   const { guides, totalCount } = data;
   const minRateCents = Math.min(...guides.map(({ baseRateCents }) => baseRateCents));
   return (
-    <Column isFlexible accessible>
+    <Column accessible>
       <AppText variant="detailStrong">{formatCount(totalCount, 'guide')} nearby</AppText>
       {/* A page that has not loaded could hold a lower rate. */}
       {guides.length === totalCount && (

@@ -31,7 +31,7 @@ export function RequestGuideRow({ place, children }: RequestGuideRowProps): Reac
   const disabledReason = useDisabledReason(place);
   return (
     <Column gap="sm">
-      <Row gap="md">
+      <Row isWrapping gap="md">
         {children}
         <Button
           label="Request guide"
@@ -49,4 +49,4 @@ export function RequestGuideRow({ place, children }: RequestGuideRowProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1.4 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -3,13 +3,17 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { calculateResultBounds } from '../../lib/placeMarkers';
 import { setLastSearchedPoint, useFinderHistoryStore } from '../../stores/finderHistoryStore';
 import { requestCamera, useFinderStore } from '../../stores/finderStore';
+import { spacing } from '../../styles/tokens';
 import { calculateBounds, type CameraTarget, type MapPadding } from '../../utils/mapCamera';
 import type { MapCanvasHandle } from '../map/useMapCamera';
 import { useIsAbroad } from './useIsAbroad';
 import type { PlaceResults } from './usePlaceResults';
 import { readPosition, useHasPosition } from './usePosition';
 
-export const UNITED_STATES_CAMERA: CameraTarget = { bounds: [-126, 24, -66, 50] };
+export const UNITED_STATES_CAMERA: CameraTarget = {
+  bounds: [-126, 24, -66, 50],
+  padding: { left: spacing.lg, right: spacing.lg },
+};
 export const REGION_ZOOM = 9;
 
 /** Moves the map to its starting point, and then as the store's `cameraRequest` asks. */

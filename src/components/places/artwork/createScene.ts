@@ -79,7 +79,7 @@ export function createScene(placeId: string, kind: PlaceKind, scheme: ColorSchem
   const colors = { ...artworkPalettes[scheme][paletteName], ...artworkAccents[scheme] };
   const context = { colors, random };
   const isMirrored = random.pickItem([true, false]);
-  const mountain = paletteName === 'amber' ? MESA : random.pickItem([PEAK, DOUBLE_PEAK]);
+  const mountain = random.pickItem([PEAK, paletteName === 'amber' ? MESA : DOUBLE_PEAK]);
   const landscape = [
     ...createSun(context),
     ...createMountains(context, mountain),
