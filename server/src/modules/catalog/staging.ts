@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import { type RawBuilder, sql } from 'kysely';
 import type { z } from 'zod';
 
@@ -33,29 +35,32 @@ export async function stageRows<Schema extends z.ZodObject>(
     ON COMMIT DROP
   `.execute(trx);
 
-  const batch: ParsedRow<z.output<Schema>>[] = [];
-  let coordinateCount = 0;
-  async function flushBatch(): Promise<void> {
-    coordinateCount = 0;
-    await insertRows(context, format, await reprojectRows(trx, batch.splice(0), srid));
-  }
-
-  let rowCount = 0;
   const rows = sourceFile.readRows((readFraction) =>
     onProgress({ phase: 'reading', readFraction }),
   );
-  for await (const row of rows) {
-    rowCount += 1;
-    const parsedRow = parseRow(row);
-    if (parsedRow) {
-      batch.push(parsedRow);
-      coordinateCount += listCoordinates(parsedRow.geometry).length;
+  let rowCount = 0;
+  async function* readBatches(): AsyncGenerator<ParsedRow<z.output<Schema>>[]> {
+    const batch: ParsedRow<z.output<Schema>>[] = [];
+    let coordinateCount = 0;
+    for await (const row of rows) {
+      rowCount += 1;
+      const parsedRow = parseRow(row);
+      if (parsedRow) {
+        batch.push(parsedRow);
+        coordinateCount += listCoordinates(parsedRow.geometry).length;
+      }
+      if (coordinateCount >= BATCH_COORDINATE_COUNT) {
+        coordinateCount = 0;
+        yield batch.splice(0);
+      }
     }
-    if (coordinateCount >= BATCH_COORDINATE_COUNT) {
-      await flushBatch();
-    }
+    yield batch;
   }
-  await flushBatch();
+
+  // The stream reads ahead, so the next batch is parsed while PostgreSQL inserts this one.
+  for await (const batch of Readable.from(readBatches())) {
+    await insertRows(context, format, await reprojectRows(trx, batch, srid));
+  }
 
   onProgress({ phase: 'validating', readFraction: 1 });
   await sql`ANALYZE staged_rows`.execute(trx);
