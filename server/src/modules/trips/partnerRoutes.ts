@@ -1,5 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 
+import type { Dependencies } from '../../dependencies.js';
 import {
   describeJsonBody,
   describeJsonResponse,
@@ -17,9 +18,9 @@ import {
   assignedTripsQuerySchema,
   statusRequestSchema,
 } from './requestSchemas.js';
-import { partnerTripListSchema, partnerTripSchema } from './schemas.js';
+import { type PartnerTrip, partnerTripListSchema, partnerTripSchema } from './schemas.js';
 import type { TripRow } from './tables.js';
-import { changeTrip } from './updates.js';
+import { changeTrip, type LockedTripCallback } from './updates.js';
 
 const changedTripResponses = {
   200: describeJsonResponse(partnerTripSchema, 'The trip after the change.'),
@@ -27,15 +28,23 @@ const changedTripResponses = {
   ...problemResponses,
 };
 
-/** Keeps a delayed request of a guide who has withdrawn from acting on their successor. */
-function assertGuideAssigned(trip: TripRow, guideId: string | undefined): void {
-  if (guideId !== undefined && guideId !== trip.guideId) {
-    throw new ProblemError(
-      409,
-      'guide_not_assigned',
-      `guide ${guideId} does not hold trip ${trip.id}`,
-    );
-  }
+/** `guideId` keeps a delayed request of a guide who has withdrawn from acting on their successor. */
+async function changeTripAsGuide(
+  dependencies: Dependencies,
+  { id, guideId }: { id: string; guideId?: string },
+  change: LockedTripCallback<TripRow>,
+): Promise<PartnerTrip> {
+  await changeTrip(dependencies, { id }, (transaction, trip, now) => {
+    if (guideId !== undefined && guideId !== trip.guideId) {
+      throw new ProblemError(
+        409,
+        'guide_not_assigned',
+        `guide ${guideId} does not hold trip ${id}`,
+      );
+    }
+    return change(transaction, trip, now);
+  });
+  return getPartnerTrip(dependencies.db, id, dependencies.clock.now());
 }
 
 export const partnerTripRouter = createRouter();
@@ -87,16 +96,13 @@ partnerTripRouter.openapi(
     responses: changedTripResponses,
   }),
   async (c) => {
-    const { db, clock } = c.var.dependencies;
-    const changedTrip = await changeTrip(
+    const target = { ...c.req.valid('param'), ...c.req.valid('query') };
+    const changedTrip = await changeTripAsGuide(
       c.var.dependencies,
-      c.req.valid('param'),
-      (transaction, trip, now) => {
-        assertGuideAssigned(trip, c.req.valid('query').guideId);
-        return advanceTrip(transaction, trip, c.req.valid('json').status, now);
-      },
+      target,
+      (transaction, trip, now) => advanceTrip(transaction, trip, c.req.valid('json').status, now),
     );
-    return c.json(await getPartnerTrip(db, changedTrip.id, clock.now()), 200);
+    return c.json(changedTrip, 200);
   },
 );
 
@@ -110,15 +116,8 @@ partnerTripRouter.openapi(
     responses: changedTripResponses,
   }),
   async (c) => {
-    const { db, clock } = c.var.dependencies;
-    const changedTrip = await changeTrip(
-      c.var.dependencies,
-      c.req.valid('param'),
-      (transaction, trip, now) => {
-        assertGuideAssigned(trip, c.req.valid('query').guideId);
-        return withdrawGuide(transaction, trip, now);
-      },
-    );
-    return c.json(await getPartnerTrip(db, changedTrip.id, clock.now()), 200);
+    const target = { ...c.req.valid('param'), ...c.req.valid('query') };
+    const changedTrip = await changeTripAsGuide(c.var.dependencies, target, withdrawGuide);
+    return c.json(changedTrip, 200);
   },
 );

@@ -13,6 +13,12 @@ import { getNextStatus, type TripAction } from './transitions.js';
 
 export type TripChanges = Omit<Updateable<TripTable>, 'status' | 'version'>;
 
+export type LockedTripCallback<Result> = (
+  transaction: DatabaseTransaction,
+  trip: TripRow,
+  now: Date,
+) => Promise<Result>;
+
 /** Locks the trip until the transaction ends. Rows that reference it can still be inserted. */
 export function lockTrip(
   transaction: DatabaseTransaction,
@@ -30,7 +36,7 @@ export function lockTrip(
 export function changeTrip<Result>(
   { db, clock }: Pick<Dependencies, 'db' | 'clock'>,
   { id, userId }: { id: string; userId?: string },
-  change: (transaction: DatabaseTransaction, trip: TripRow, now: Date) => Promise<Result>,
+  change: LockedTripCallback<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
     const trip = await lockTrip(transaction, id);
