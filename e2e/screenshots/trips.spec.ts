@@ -6,6 +6,7 @@ import {
   advanceTrip,
   createTrip,
   openNewTrip,
+  openRequestForm,
   sendGuidePoint,
 } from '../support/tripSteps.ts';
 
@@ -16,6 +17,7 @@ test('request trip', async ({ page, phone, screens, server }) => {
   const trip = await createTrip(server, token, { groupSize: 2 });
   await server.request('POST', `/trips/${trip.id}/cancel`, { token, body: {} });
   await phone.openTab('Trips');
+  await expect(phone.getText(/saved\.$/)).toBeHidden();
 
   const restoreStalled = await stallRequests(page, /estimate/);
   await phone.pressButton('Request again');
@@ -92,6 +94,9 @@ test('matching, trip live and trip summary', async ({ page, phone, screens, serv
   await advanceTrip(server, trip.id, 'completed');
   await expect(phone.getText(/^Declined$/)).toBeVisible();
   await screens.captureState('trip-summary-declined');
+  await phone.pressButton('Request again');
+  await screens.captureState('request-trip-blocked');
+  await phone.pressButton('Back');
 
   await server.request('POST', '/dev/next-charge-outcome', { body: { outcome: 'timeout' } });
   await phone.pressButton('Update card');
@@ -155,7 +160,7 @@ test('trip with long text', async ({ phone, screens, server }) => {
   await screens.captureState('trip-summary-long-text');
 });
 
-test('trips without content', async ({ page, phone, screens }) => {
+test('trips without content, and request trip without a card', async ({ page, phone, screens }) => {
   const restoreStalled = await stallRequests(page, /^\/trips$/);
   await phone.signInAsNewExplorer({ hasCard: false });
   await phone.openTab('Trips');
@@ -168,6 +173,11 @@ test('trips without content', async ({ page, phone, screens }) => {
   await phone.pressButton('Retry');
   await expect(phone.getText('No trips yet')).toBeVisible();
   await screens.captureState('trips-empty');
+
+  await phone.pressButton('Explore the map');
+  await openRequestForm(page, phone, 'Molasses Reef');
+  await expect(phone.getText('No guides right now')).toBeVisible();
+  await screens.captureState('request-trip-no-card');
 });
 
 test('trips', async ({ phone, screens, server }) => {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useActiveTrip } from '../../hooks/trips/useActiveTrip';
@@ -45,6 +45,8 @@ function EtaLabel({ trip }: { trip: Trip }): ReactElement | null {
 function TripBanner({ trip }: { trip: Trip }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  // The tabs stay mounted under other screens, where following the guide would waste renders.
+  const isVisible = useIsFocused();
   const headline = getTripHeadline(trip);
   return (
     <Row style={styles.banner}>
@@ -65,10 +67,10 @@ function TripBanner({ trip }: { trip: Trip }): ReactElement {
             {headline}
           </AppText>
           <AppText variant="caption" {...TEXT_PROPS}>
-            <LiveSubtitle trip={trip} />
+            {isVisible ? <LiveSubtitle trip={trip} /> : getSubtitle(trip)}
           </AppText>
         </Column>
-        <EtaLabel trip={trip} />
+        {isVisible && <EtaLabel trip={trip} />}
         {!isTripEnded(trip) && <Icon name="chevron-up" color="onSecondary" />}
       </Touchable>
       {isTripEnded(trip) && (

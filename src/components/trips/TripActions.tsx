@@ -81,7 +81,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  action: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: spacing.xs },
   iconPill: {
     width: 62,
     height: 44,
