@@ -49,7 +49,9 @@ export function readConfig<Schema extends z.ZodType>(schema: Schema): z.output<S
   if (existsSync('.env')) {
     process.loadEnvFile();
   }
-  const result = schema.safeParse(process.env);
+  // A blank value is absent. Otherwise `HOST=` would listen on every interface.
+  const variables = Object.entries(process.env).filter(([, value]) => value?.trim());
+  const result = schema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
     const settings = result.error.issues.map(({ path, message }) => `${path.join()} to ${message}`);
     throw new SetupError(`In the environment or server/.env, set ${settings.join('; ')}`);
