@@ -1,6 +1,6 @@
-/** Socket errors, and the SQLSTATEs of a lost or refused connection, a deadlock and a shutdown. */
+/** Network errors, and the SQLSTATEs of a lost or refused connection, a deadlock and a shutdown. */
 const TRANSIENT_CODE_PATTERN =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|08...|40P01|53300|55000|57P0.)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08...|40P01|53300|55000|57P0.)$/;
 
 /** pg gives these errors no code. */
 const TRANSIENT_MESSAGE_PATTERN =
