@@ -5,6 +5,7 @@ import { SingleBar } from 'cli-progress';
 import { systemClock } from '../clock.js';
 import { databaseConfigSchema, readConfig } from '../config.js';
 import { connectDatabase, type Database } from '../db/database.js';
+import { assertDatabaseMigrated } from '../db/migrate.js';
 import { ImportError } from '../modules/catalog/importError.js';
 import { importManifest } from '../modules/catalog/service.js';
 import { formatSummary, type ImportSummary } from '../modules/catalog/summary.js';
@@ -33,13 +34,6 @@ async function importWithProgressBar(
   }
 }
 
-async function assertMigrated(db: Database): Promise<void> {
-  const tables = await db.introspection.getTables();
-  if (!tables.some((table) => table.name === 'places')) {
-    throw new SetupError('The database has no catalog. Run `npm run migrate --prefix server`.');
-  }
-}
-
 await runCommand(async () => {
   const args = process.argv.slice(2);
   const force = args.includes('--force');
@@ -50,7 +44,7 @@ await runCommand(async () => {
   // npm runs scripts in the package's directory and records the caller's in INIT_CWD.
   const callerDirectory = process.env.INIT_CWD ?? process.cwd();
   const db = await connectDatabase(readConfig(databaseConfigSchema).DATABASE_URL);
-  await assertMigrated(db);
+  await assertDatabaseMigrated(db);
 
   for (const manifestPath of manifestPaths) {
     try {
