@@ -27,7 +27,7 @@ export function createUnauthorizedError(): ProblemError {
   return new ProblemError(401, 'unauthorized', 'bearer token is missing, invalid or expired');
 }
 
-export function isPartnerApiKey(token: string, partnerApiKey: string): boolean {
+function isPartnerApiKey(token: string, partnerApiKey: string): boolean {
   return timingSafeEqual(hashToken(token), hashToken(partnerApiKey));
 }
 

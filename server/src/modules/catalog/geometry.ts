@@ -7,7 +7,7 @@ import { ImportError } from './importError.js';
 import { parseCoordinate } from './numberParser.js';
 import { formatValue } from './text.js';
 
-export const WGS84_SRID = 4326;
+const WGS84_SRID = 4326;
 export const LINE_TYPES = ['LineString', 'MultiLineString'];
 
 const coordinateSchema = z.preprocess(

@@ -15,7 +15,7 @@ const NULL_MARKERS = new Set([
 const NORMALIZED_ASCII_PATTERN = /^[!-~]+(?: [!-~]+)*$/;
 
 /** Composes accents, drops zero-width characters and collapses whitespace and control characters. */
-export function normalizeText(text: string): string {
+function normalizeText(text: string): string {
   if (NORMALIZED_ASCII_PATTERN.test(text)) {
     return text;
   }
