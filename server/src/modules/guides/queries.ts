@@ -83,10 +83,9 @@ export function findGuideByReferralCode(
 export async function listNearbyGuides(
   db: Database,
   userId: string,
-  { lat, lon, activity = [], cursor: offset = 0, limit }: NearbyGuidesQuery,
+  { lat, lon, activity: activityKeys, cursor: offset = 0, limit }: NearbyGuidesQuery,
 ): Promise<GuideList> {
   const origin = formatGeography({ lat, lon });
-  const activityKeys = [activity].flat();
   const query = selectGuides(db, { userId, lat, lon })
     .where('backgroundCheck', '=', 'passed')
     .where(buildIsWithin(origin, NEARBY_RADIUS_MI))

@@ -1,5 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
+import { originQuerySchema } from '../../http/coordinateSchemas.js';
 import { describeJsonBody, describeJsonResponse, problemResponses } from '../../http/openApi.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
 import { createRouter } from '../../http/router.js';
@@ -19,7 +20,6 @@ import {
   guideListSchema,
   guideSchema,
   nearbyGuidesQuerySchema,
-  originQuerySchema,
   partnerGuideSchema,
   referralCodeSchema,
 } from './schemas.js';

@@ -1,14 +1,14 @@
 import { z } from '@hono/zod-openapi';
 
+import { checkCoordinatePair, positionQuerySchema } from '../../http/coordinateSchemas.js';
 import { createCursorSchema, createListSchema, limitParamSchema } from '../../http/pagination.js';
 import {
   createTextSchema,
-  latitudeParamSchema,
   latitudeSchema,
-  longitudeParamSchema,
   longitudeSchema,
   tierSchema,
 } from '../../http/schemas.js';
+import { activityParamSchema } from '../places/parameters.js';
 import { activityKeySchema } from '../places/schemas.js';
 import { BACKGROUND_CHECK_RESULTS } from './tables.js';
 
@@ -44,26 +44,8 @@ export const guideListSchema = createListSchema(guideSchema)
 
 export type GuideList = z.infer<typeof guideListSchema>;
 
-export function hasBothOrNoCoordinates({
-  lat,
-  lon,
-}: {
-  lat?: number | null;
-  lon?: number | null;
-}): boolean {
-  return typeof lat === typeof lon;
-}
-
-export const COORDINATE_PAIR_ISSUE = { path: ['lon'], error: 'lat and lon must be given together' };
-
-export const originQuerySchema = z
-  .object({ lat: latitudeParamSchema.optional(), lon: longitudeParamSchema.optional() })
-  .refine(hasBothOrNoCoordinates, COORDINATE_PAIR_ISSUE);
-
-export const nearbyGuidesQuerySchema = z.object({
-  lat: latitudeParamSchema,
-  lon: longitudeParamSchema,
-  activity: z.union([activityKeySchema, z.array(activityKeySchema)]).optional(),
+export const nearbyGuidesQuerySchema = positionQuerySchema.extend({
+  activity: activityParamSchema,
   // An offset, because a sort key would reveal a guide's exact distance.
   cursor: createCursorSchema(z.int32().min(0)).optional(),
   limit: limitParamSchema,
@@ -92,7 +74,7 @@ export const guideInputSchema = z
     rating: z.number().min(0).max(5).default(0).describe('Used only when the guide is created.'),
     ratingCount: z.int().min(0).max(1_000_000).default(0),
   })
-  .refine(hasBothOrNoCoordinates, COORDINATE_PAIR_ISSUE)
+  .superRefine(checkCoordinatePair)
   .refine(({ rating, ratingCount }) => (ratingCount === 0 ? rating === 0 : rating >= 1), {
     path: ['rating'],
     error: 'must be between 1 and 5 with a positive ratingCount, and 0 otherwise',

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
+import { originQuerySchema } from '../../http/coordinateSchemas.js';
 import { createCursorSchema, limitParamSchema } from '../../http/pagination.js';
-import { createValidationError } from '../../http/problem.js';
 import {
   createNumericParamSchema,
   createTextSchema,
@@ -9,7 +9,6 @@ import {
   latitudeParamSchema,
   longitudeParamSchema,
 } from '../../http/schemas.js';
-import type { Coordinates } from '../routing/distance.js';
 import { activityKeySchema, landTypeSchema } from './schemas.js';
 
 const MAX_ZOOM = 22;
@@ -40,26 +39,21 @@ const bboxParamSchema = z
 
 const queryParamSchema = createTextSchema({ min: 0, max: 200 }).default('');
 
-export const positionQuerySchema = z.object({
-  lat: latitudeParamSchema,
-  lon: longitudeParamSchema,
-});
+export const activityParamSchema = createRepeatedParamSchema(activityKeySchema);
 
-export const originQuerySchema = positionQuerySchema.partial();
-
-const filterQuerySchema = originQuerySchema.extend({
-  activity: createRepeatedParamSchema(activityKeySchema),
+const filterQuerySchema = originQuerySchema.safeExtend({
+  activity: activityParamSchema,
   landType: createRepeatedParamSchema(landTypeSchema),
 });
 
-export const placeQuerySchema = filterQuerySchema.extend({
+export const placeQuerySchema = filterQuerySchema.safeExtend({
   query: queryParamSchema,
   bbox: bboxParamSchema.optional(),
   cursor: createCursorSchema(z.object({ distanceM: z.number(), id: z.int() })).optional(),
   limit: limitParamSchema,
 });
 
-export const clusterQuerySchema = filterQuerySchema.extend({
+export const clusterQuerySchema = filterQuerySchema.safeExtend({
   bbox: bboxParamSchema,
   zoom: createNumericParamSchema(z.number().min(0).max(MAX_ZOOM)),
 });
@@ -70,7 +64,7 @@ export const landUnitQuerySchema = z.object({
   limit: limitParamSchema,
 });
 
-export const savedQuerySchema = originQuerySchema.extend({
+export const savedQuerySchema = originQuerySchema.safeExtend({
   cursor: createCursorSchema(
     z.object({ createdAt: instantInputSchema, placeId: z.int() }),
   ).optional(),
@@ -82,14 +76,3 @@ export const tileParamsSchema = z.object({
   x: createNumericParamSchema(z.int().min(0)),
   y: createNumericParamSchema(z.int().min(0)),
 });
-
-export function readOrigin({ lat, lon }: Partial<Coordinates>): Coordinates | undefined {
-  if (lat !== undefined && lon !== undefined) {
-    return { lat, lon };
-  }
-  if (lat === undefined && lon === undefined) {
-    return undefined;
-  }
-  const field = lat === undefined ? 'lat' : 'lon';
-  throw createValidationError([{ field, message: 'lat and lon must be given together' }]);
-}

@@ -1,5 +1,10 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
+import {
+  originQuerySchema,
+  positionQuerySchema,
+  readOrigin,
+} from '../../http/coordinateSchemas.js';
 import { describeJsonResponse, problemResponses } from '../../http/openApi.js';
 import { createRouter } from '../../http/router.js';
 import { explorerGuard } from '../../middleware/guards.js';
@@ -8,14 +13,7 @@ import { assertActivitiesExist } from './activities.js';
 import { activityRouter } from './activityRoutes.js';
 import { findClusters } from './clusters.js';
 import { searchLandUnits } from './landUnits.js';
-import {
-  clusterQuerySchema,
-  landUnitQuerySchema,
-  originQuerySchema,
-  placeQuerySchema,
-  positionQuerySchema,
-  readOrigin,
-} from './parameters.js';
+import { clusterQuerySchema, landUnitQuerySchema, placeQuerySchema } from './parameters.js';
 import { savedPlaceRouter } from './savedPlaceRoutes.js';
 import {
   landUnitListSchema,

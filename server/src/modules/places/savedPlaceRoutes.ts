@@ -1,9 +1,10 @@
 import { createRoute, z } from '@hono/zod-openapi';
 
+import { readOrigin } from '../../http/coordinateSchemas.js';
 import { describeJsonResponse, problemResponses } from '../../http/openApi.js';
 import { createRouter } from '../../http/router.js';
 import { explorerGuard } from '../../middleware/guards.js';
-import { readOrigin, savedQuerySchema } from './parameters.js';
+import { savedQuerySchema } from './parameters.js';
 import { listSavedPlaces, removeSavedPlace, savePlace } from './savedPlaces.js';
 import { placeIdSchema, placeListSchema } from './schemas.js';
 

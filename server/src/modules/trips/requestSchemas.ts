@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
+import { checkCoordinatePair } from '../../http/coordinateSchemas.js';
 import { createCursorSchema, limitParamSchema } from '../../http/pagination.js';
 import {
   createTextSchema,
@@ -8,12 +9,7 @@ import {
   longitudeSchema,
   uuidSchema,
 } from '../../http/schemas.js';
-import {
-  COORDINATE_PAIR_ISSUE,
-  guideIdSchema,
-  hasBothOrNoCoordinates,
-  referralCodeSchema,
-} from '../guides/schemas.js';
+import { guideIdSchema, referralCodeSchema } from '../guides/schemas.js';
 import { activityKeySchema, placeIdSchema } from '../places/schemas.js';
 
 const MAX_GROUP_SIZE = 8;
@@ -36,7 +32,7 @@ const tripFormSchema = z
     lat: latitudeSchema.nullish().describe('Where the explorer is. It is checked and not stored.'),
     lon: longitudeSchema.nullish(),
   })
-  .refine(hasBothOrNoCoordinates, COORDINATE_PAIR_ISSUE)
+  .superRefine(checkCoordinatePair)
   .refine((form) => !form.acceptHigherTier || typeof form.maxRateCents === 'number', {
     path: ['maxRateCents'],
     error: 'is required when acceptHigherTier is true',
