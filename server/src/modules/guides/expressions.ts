@@ -6,6 +6,9 @@ import { ASSIGNED_STATUSES } from '../trips/status.js';
 /** The radius of Guides Nearby, and the reach of a referral guide or a chosen guide. */
 export const NEARBY_RADIUS_MI = 50;
 
+/** A position moves by less than half a mile when it is rounded to this many degrees. */
+const PUBLIC_GRID_DEGREES = 0.01;
+
 /** A PostGIS geography: its text form, or a column that holds one. */
 type Geography = string | Expression<string>;
 
@@ -16,6 +19,16 @@ export function formatGeography({ lat, lon }: Coordinates): string {
 /** The great-circle distance from a row of `guides` to `origin`. */
 export function buildDistanceM(origin: Geography): RawBuilder<number | null> {
   return sql`ST_Distance(guides.location, ${origin}::geography, false)`;
+}
+
+/**
+ * The distance that explorers get, from the guide's rounded position. With the exact position,
+ * varying `origin` until a result changes would locate the guide to the meter.
+ */
+export function buildPublicDistanceMi(origin: Coordinates): RawBuilder<number | null> {
+  const location = sql`ST_SnapToGrid(guides.location::geometry, ${sql.lit(PUBLIC_GRID_DEGREES)})`;
+  return sql`ST_Distance(${location}::geography, ${formatGeography(origin)}::geography, false)
+    / ${METERS_PER_MILE}`;
 }
 
 export function buildIsWithin(origin: Geography, radiusMi: number): RawBuilder<boolean> {

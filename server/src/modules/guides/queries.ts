@@ -2,11 +2,11 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import type { Tables } from '../../db/tables.js';
-import { METERS_PER_MILE } from '../routing/distance.js';
+import { readOrigin } from '../../http/coordinateSchemas.js';
 import { createPage } from '../../http/pagination.js';
 import {
-  buildDistanceM,
   buildIsWithin,
+  buildPublicDistanceMi,
   formatGeography,
   isOnTrip,
   NEARBY_RADIUS_MI,
@@ -43,16 +43,9 @@ const PARTNER_COLUMNS = [
 ] as const;
 
 /** Selects what an explorer may see: no coordinates, referral code or unpassed check result. */
-function selectGuides(
-  db: Database,
-  { userId, lat, lon }: Viewer,
-): SelectQueryBuilder<Tables, 'guides', Guide> {
-  const distanceMi =
-    lat === undefined || lon === undefined
-      ? sql<null>`NULL`
-      : sql<
-          number | null
-        >`round(${buildDistanceM(formatGeography({ lat, lon }))} / ${METERS_PER_MILE})`;
+function selectGuides(db: Database, viewer: Viewer): SelectQueryBuilder<Tables, 'guides', Guide> {
+  const origin = readOrigin(viewer);
+  const distanceMi = origin ? buildPublicDistanceMi(origin) : sql`NULL`;
   return db.selectFrom('guides').select([
     ...PROFILE_COLUMNS,
     sql<'passed' | null>`CASE background_check WHEN 'passed' THEN 'passed' END`.as(
@@ -62,9 +55,9 @@ function selectGuides(
       'isAvailable',
     ),
     sql<boolean>`EXISTS (
-      SELECT FROM favorites WHERE user_id = ${userId} AND guide_id = guides.id
+      SELECT FROM favorites WHERE user_id = ${viewer.userId} AND guide_id = guides.id
     )`.as('isFavorite'),
-    distanceMi.as('distanceMi'),
+    sql<number | null>`round(${distanceMi})`.as('distanceMi'),
   ]);
 }
 
@@ -85,16 +78,18 @@ export async function listNearbyGuides(
   userId: string,
   { lat, lon, activity: activityKeys, cursor: offset = 0, limit }: NearbyGuidesQuery,
 ): Promise<GuideList> {
-  const origin = formatGeography({ lat, lon });
+  const distanceMi = buildPublicDistanceMi({ lat, lon });
   const query = selectGuides(db, { userId, lat, lon })
     .where('backgroundCheck', '=', 'passed')
-    .where(buildIsWithin(origin, NEARBY_RADIUS_MI))
+    // The wider test uses the index, and excludes no guide that the next one admits.
+    .where(buildIsWithin(formatGeography({ lat, lon }), NEARBY_RADIUS_MI + 1))
+    .where(distanceMi, '<=', NEARBY_RADIUS_MI)
     .$if(activityKeys.length > 0, (guides) =>
       guides.where('activities', '&&', sql.val(activityKeys)),
     );
   const [rows, { totalCount }] = await Promise.all([
     query
-      .orderBy(buildDistanceM(origin))
+      .orderBy(distanceMi)
       .orderBy('id')
       .offset(offset)
       .limit(limit + 1)

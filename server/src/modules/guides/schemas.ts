@@ -46,7 +46,7 @@ export type GuideList = z.infer<typeof guideListSchema>;
 
 export const nearbyGuidesQuerySchema = positionQuerySchema.extend({
   activity: activityParamSchema,
-  // An offset, because a sort key would reveal a guide's exact distance.
+  // An offset, because a sort key would hold a distance finer than whole miles.
   cursor: createCursorSchema(z.int32().min(0)).optional(),
   limit: limitParamSchema,
 });
