@@ -22,6 +22,8 @@ export function createApp(
     c.set('dependencies', dependencies);
     c.set('realtime', realtime);
     c.set('rateLimiters', rateLimiters);
+    // Phones and proxies may cache a response without this header. Tiles and photos replace it.
+    c.header('Cache-Control', 'no-store');
     return next();
   });
   app.route('/', entryPointRouter);
