@@ -55,6 +55,7 @@ export async function loadSampleData(dependencies: Dependencies): Promise<void> 
   // The transaction covers only the record and the lock, for which a second instance waits.
   await db.transaction().execute(async (transaction) => {
     await sql`
+      SET LOCAL idle_in_transaction_session_timeout = 0;
       SELECT pg_advisory_xact_lock(hashtext('sample data'));
       CREATE TABLE IF NOT EXISTS dev.sample_loads (loaded_at timestamptz NOT NULL);
     `.execute(transaction);

@@ -12,6 +12,8 @@ export type DatabaseTransaction = Transaction<Tables>;
 export const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const KEEP_ALIVE_DELAY_MS = 10 * SECOND_MS;
+/** Releases the locks of an instance that loses power or its network, which TCP detects hours later. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 const typeParsers = new pg.TypeOverrides();
 // A calendar date stays a string, because a Date would shift it by the process's time zone.
@@ -30,6 +32,7 @@ export function createDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // JIT compilation and parallel workers cost more than they save on short PostGIS queries.
     options: '-c jit=off -c max_parallel_workers_per_gather=0',
     types: typeParsers,
