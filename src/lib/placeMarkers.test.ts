@@ -1,6 +1,7 @@
 import { createPlaceFixture } from '../../test/fixtures/placeFixture';
 import { calculateCamera } from '../utils/mapCamera';
 import {
+  addOverscan,
   calculateResultBounds,
   createPlaceMarkers,
   findExpansionTarget,
@@ -27,7 +28,7 @@ it('keeps the markers on both sides of the antimeridian', () => {
     { lat: 53.87, lon: -166.54 },
   ]);
 
-  const markers = createPlaceMarkers(clusters, 5, [172, 51, -175, 54]);
+  const markers = createPlaceMarkers(clusters, 5, addOverscan([172, 51, -175, 54]));
 
   expect(markers.map(({ places }) => places[0].lon)).toEqual([173.18, -176.658]);
 });

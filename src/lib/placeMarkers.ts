@@ -28,6 +28,13 @@ export function toSingleClusters(places: Place[]): PlaceCluster[] {
   return places.map((place) => ({ lat: place.lat, lon: place.lon, placeCount: 1, place }));
 }
 
+/** Doubles the viewport, so that a pan reveals mounted markers. Supercluster wraps the result. */
+export function addOverscan([west, south, east, north]: MapBounds): MapBounds {
+  const lonSpan = east >= west ? east - west : east - west + 360;
+  const latMargin = (north - south) / 2;
+  return [west - lonSpan / 2, south - latMargin, west + 1.5 * lonSpan, north + latMargin];
+}
+
 /** Merges the `clusters` that would overlap at `zoom`, and returns the markers within `bounds`. */
 export function createPlaceMarkers(
   clusters: PlaceCluster[],

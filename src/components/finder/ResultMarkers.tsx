@@ -1,18 +1,13 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useOpenMarker } from '../../hooks/places/useOpenMarker';
 import { formatPlaceCategory } from '../../lib/placeFacts';
-import { createPlaceMarkers, type PlaceMarker } from '../../lib/placeMarkers';
+import { addOverscan, createPlaceMarkers, type PlaceMarker } from '../../lib/placeMarkers';
 import type { Place, PlaceCluster } from '../../lib/places';
 import { selectPlaces, useFinderStore } from '../../stores/finderStore';
-import { calculateVisibleBounds } from '../../utils/mapCamera';
 import { formatCount } from '../../utils/text';
 import { MapMarker } from '../map/MapMarker';
 import { ClusterPin, PlacePin } from '../places/PlacePin';
-
-/** Markers are mounted this far beyond the screen, so that a short pan reveals them at once. */
-const OVERSCAN_MARGIN = 180;
 
 const SinglePlaceMarker = memo(function SinglePlaceMarkerView({
   place,
@@ -59,7 +54,6 @@ const ClusterMarker = memo(function ClusterMarkerView({
 }, hasEqualMarker);
 
 export function ResultMarkers({ clusters }: { clusters: PlaceCluster[] }): ReactElement[] {
-  const { width, height } = useSafeAreaFrame();
   const openMarker = useOpenMarker();
   const viewport = useFinderStore((state) => state.viewport);
   const selectedPlace = useFinderStore((state) => state.selectedPlaces[0]);
@@ -68,10 +62,9 @@ export function ResultMarkers({ clusters }: { clusters: PlaceCluster[] }): React
     if (!viewport) {
       return [];
     }
-    const size = { width: width + 2 * OVERSCAN_MARGIN, height: height + 2 * OVERSCAN_MARGIN };
     const otherClusters = clusters.filter(({ place }) => !place || place.id !== selectedPlace?.id);
-    return createPlaceMarkers(otherClusters, viewport.zoom, calculateVisibleBounds(viewport, size));
-  }, [clusters, viewport, selectedPlace, width, height]);
+    return createPlaceMarkers(otherClusters, viewport.zoom, addOverscan(viewport.bbox));
+  }, [clusters, viewport, selectedPlace]);
 
   const singlePlaces = markers.flatMap(({ placeCount, places }) =>
     placeCount === 1 ? places : [],
