@@ -6,7 +6,7 @@ import type { PlaceResults } from '../../hooks/places/usePlaceResults';
 import { closeTopLayer, setViewport, useFinderStore } from '../../stores/finderStore';
 import { useLocationStore } from '../../stores/locationStore';
 import { useTheme } from '../../styles/theme';
-import { spacing } from '../../styles/tokens';
+import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 import { SOS_BUTTON_SIZE } from '../emergency/SosButton';
 import { LandTintOverlay } from '../map/LandTintOverlay';
 import { MapCanvas, type MapCanvasHandle } from '../map/MapCanvas';
@@ -34,7 +34,8 @@ export function FinderMap({ results, bottomInset }: FinderMapProps): ReactElemen
   const isCovered = useFinderStore((state) => state.view === 'list');
   useFinderCamera(mapRef, results, {
     top: useSafeAreaInsets().top + FINDER_HEADER_HEIGHT + spacing.xxl,
-    bottom: bottomInset + SOS_BUTTON_SIZE + 2 * spacing.xl,
+    // Without a preview, the recenter button sits above SOS.
+    bottom: (bottomInset || TOUCH_TARGET_SIZE) + SOS_BUTTON_SIZE + 2 * spacing.xl,
     left: spacing.xxl,
     right: spacing.xxl,
   });
@@ -49,7 +50,7 @@ export function FinderMap({ results, bottomInset }: FinderMapProps): ReactElemen
       >
         <LandTintOverlay landTypes={landTypes} />
         <UserPosition />
-        <ResultMarkers clusters={results.clusters} />
+        {!isCovered && <ResultMarkers clusters={results.clusters} />}
       </MapCanvas>
       <StatusBarScrim color={colors.mapLand} />
     </View>
