@@ -6,14 +6,15 @@ import {
   takeAndSavePhoto,
   takePhoto,
 } from '../support/photoSteps.ts';
-import { SAMPLE_PLACE_NAME } from '../support/tripSteps.ts';
+import { advanceTrip, SAMPLE_PLACE_NAME } from '../support/tripSteps.ts';
 
 const TRIP_PHOTOS_PATH = /^\/trips\/.+\/photos$/;
 const LONG_PLACE_NAME =
   'Puʻu o Kila Overlook on the Cañon del Rito de los Frijoles National Recreation Trail, North Entrance';
 
-test('camera and photos', async ({ page, phone, server, screens }) => {
-  await openTripInProgress(phone, server);
+test('camera and photos', async ({ phone, server, screens }) => {
+  test.slow();
+  const { trip } = await openTripInProgress(phone, server);
   await phone.pressButton('Camera');
   await takePhoto(phone);
   await screens.captureVariants('camera-review');
@@ -34,6 +35,20 @@ test('camera and photos', async ({ page, phone, server, screens }) => {
   await screens.captureVariants('photo-viewer');
 
   await phone.pressButton('Close');
+  await phone.pressButton('Back');
+  await phone.pressButton('Close');
+  await advanceTrip(server, trip.id, 'completed');
+  await expect(phone.getText('Trip summary')).toBeVisible();
+  await phone.getButton('Photo 1, Uploaded').scrollIntoViewIfNeeded();
+  await screens.captureState('trip-summary-photos');
+});
+
+test('camera and photos with failed transfers', async ({ page, phone, server, screens }) => {
+  await openTripInProgress(phone, server);
+  await phone.pressButton('Camera');
+  await takeAndSavePhoto(phone);
+  await phone.pressButton('Trip photos');
+  await expect(phone.getText('All uploaded')).toBeVisible();
   await phone.pressButton('Camera');
   await phone.setOffline(true);
   await phone.pressButton('Switch to front camera');
