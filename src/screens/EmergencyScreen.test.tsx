@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
+import { createTripFixture } from '../../test/fixtures/tripFixture';
 import {
   createPositionFixture,
   createSessionFixture,
@@ -9,7 +10,8 @@ import {
 import { advanceTime, enableFakeTimers } from '../../test/fakeTimers';
 import { pressButton } from '../../test/interactions';
 import { openScreen, renderScreen, restartApp } from '../../test/renderApp';
-import { endSession, startSession } from '../stores/sessionStore';
+import { createTripRoutes } from '../../test/tripEvents';
+import { endSession, expireSession, startSession } from '../stores/sessionStore';
 
 const ALERT_ROUTE = 'POST /emergency';
 
@@ -149,4 +151,37 @@ it('sends a queued alert as the user who raised it after another user signs in',
   await reconnectNetwork(network);
 
   expect(network.listRequests(ALERT_ROUTE)).toMatchObject([{ token: 'emergency-token' }]);
+});
+
+it('closes to the Welcome screen after the session expires underneath it', async () => {
+  await renderEmergency();
+  await act(async () => expireSession());
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+describe('during a trip', () => {
+  async function renderDuringTrip() {
+    const routes = createTripRoutes(createTripFixture({ status: 'in_progress' }));
+    const services = await renderEmergency({ routes });
+    await advanceTime(100);
+    return services;
+  }
+
+  it('names the place where the trip started', async () => {
+    await renderDuringTrip();
+
+    expect(screen.getByText('Your trip started at Zapata Falls Trail.')).toBeOnTheScreen();
+  });
+
+  it('links the alert to the trip, even with an expired session', async () => {
+    const { network } = await renderDuringTrip();
+    await act(async () => expireSession());
+
+    await holdRing();
+
+    expect(network.listRequests(ALERT_ROUTE)[0].body.tripId).toBe('trip-1');
+  });
 });

@@ -15,16 +15,20 @@ import { HoldRing } from '../components/emergency/HoldRing';
 import { PositionCard } from '../components/emergency/PositionCard';
 import { useLatestAlert } from '../hooks/emergency/useAlerts';
 import { useEmergencyCall } from '../hooks/emergency/useEmergencyCall';
+import { useFallbackBackRoute } from '../hooks/emergency/useFallbackBackRoute';
 import { useHoldGesture } from '../hooks/emergency/useHoldGesture';
+import { useActiveTrip } from '../hooks/trips/useActiveTrip';
 
 const RING_TO_SCREEN_HEIGHT_RATIO = 0.31;
 
 export function EmergencyScreen(): ReactElement {
   const ringSize = Math.round(useSafeAreaFrame().height * RING_TO_SCREEN_HEIGHT_RATIO);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { startEmergencyCall, hasDialerFailed } = useEmergencyCall(null);
+  const activeTrip = useActiveTrip();
+  const { startEmergencyCall, hasDialerFailed } = useEmergencyCall(activeTrip?.id ?? null);
   const gesture = useHoldGesture(startEmergencyCall);
   const alert = useLatestAlert();
+  useFallbackBackRoute();
   return (
     <Screen title="Emergency" backButton="close">
       <ScreenBody scrollEnabled={!gesture.isHolding}>
@@ -34,7 +38,7 @@ export function EmergencyScreen(): ReactElement {
               {gesture.isHolding ? 'Keep holding' : 'Press and hold'}
             </AppText>
             <AppText color="textMuted" align="center">
-              Hold for 3 seconds to dial 911.{'\n'}Let go to cancel.
+              Hold for 3 seconds to dial 911,{'\n'}then tap Call. Let go to cancel.
             </AppText>
           </Column>
           <HoldRing
@@ -50,7 +54,7 @@ export function EmergencyScreen(): ReactElement {
             message="Hold again, or open your phone app and dial 911."
           />
         )}
-        <PositionCard />
+        <PositionCard activeTrip={activeTrip} />
         {alert ? <AlertStatusNotice alert={alert} /> : <AlertExplanationNotice />}
       </ScreenBody>
       <ConfirmSheet

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useEnableLocation } from '../../hooks/useLocationTracking';
+import type { Trip } from '../../lib/trips';
 import { useServices } from '../../services/appServices';
 import type { DevicePosition } from '../../services/location';
 import { setPosition, useLocationStore } from '../../stores/locationStore';
@@ -39,7 +40,7 @@ function PositionText({ position }: { position: DevicePosition }): ReactElement 
   );
 }
 
-export function PositionCard(): ReactElement {
+export function PositionCard({ activeTrip }: { activeTrip: Trip | null }): ReactElement {
   const { location } = useServices();
   const { permission, lastKnownPosition } = useLocationStore();
   const enableLocation = useEnableLocation();
@@ -70,6 +71,9 @@ export function PositionCard(): ReactElement {
           {isFetching ? 'Finding your position.' : 'No GPS position yet.'} Name the trail, the road
           you came in on and any landmarks.
         </AppText>
+      )}
+      {activeTrip?.status === 'in_progress' && (
+        <AppText variant="detailStrong">Your trip started at {activeTrip.place.name}.</AppText>
       )}
       {!isGranted && (
         <Button

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { fetchTripPage, type Trip } from '../../lib/trips';
 import { PERSISTED_QUERY_OPTIONS } from '../../offline/queryPersistence';
+import { useSessionStage } from '../../stores/sessionStore';
 import { SECOND_MS } from '../../utils/duration';
 import { useApi } from '../useApi';
 import { OPEN_TRIPS_QUERY_KEY, reconcileOpenTrips } from './tripCache';
@@ -29,6 +30,7 @@ export function useOpenTrips(): UseQueryResult<OpenTrips> {
   const api = useApi();
   const queryClient = useQueryClient();
   const isConnected = useIsSocketConnected();
+  const isSignedIn = useSessionStage() === 'ready';
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: OPEN_TRIPS_QUERY_KEY,
@@ -43,8 +45,16 @@ export function useOpenTrips(): UseQueryResult<OpenTrips> {
       );
     },
     select: groupOpenTrips,
+    // The Emergency screen also reads the cached trips after the session has expired.
+    enabled: isSignedIn,
     refetchOnMount: !isConnected,
     refetchInterval: ({ state }) =>
       isConnected && !state.error ? false : FALLBACK_POLL_INTERVAL_MS,
   });
+}
+
+/** Returns whether both the socket and the poll fail, as on a weak signal that reports as online. */
+export function useIsServerUnreachable(): boolean {
+  const { isError } = useOpenTrips();
+  return !useIsSocketConnected() && isError;
 }
