@@ -103,6 +103,16 @@ describe('tracking', () => {
     expect(JSON.stringify(map.overlays.get('route').layers)).toContain('line-dasharray');
   });
 
+  it('zooms in on the remaining route as the guide approaches', async () => {
+    const services = await renderTrip();
+    await screen.findByTestId('map-view');
+    const initialZoom = services.map.cameraMoves.at(-1).zoom;
+
+    await emitGuideLocation(services, { lat: 37.628, lon: -105.577, distanceMi: 1 });
+
+    expect(services.map.cameraMoves.at(-1).zoom).toBeGreaterThan(initialZoom + 1);
+  });
+
   it('leaves the camera alone after a gesture, until the explorer recenters', async () => {
     const services = await renderTrip();
     await screen.findByTestId('map-view');

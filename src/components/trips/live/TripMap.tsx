@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { calculateTripBounds } from '../../../lib/tripBounds';
-import type { Trip } from '../../../lib/trips';
+import type { Trip, TripStatus } from '../../../lib/trips';
 import { isGuideTraveling } from '../../../lib/tripStatus';
 import { useLocationStore } from '../../../stores/locationStore';
 import { radii, spacing } from '../../../styles/tokens';
@@ -13,7 +13,7 @@ import { RouteOverlay } from '../../map/RouteOverlay';
 import { UserPositionOverlay } from '../../map/UserPositionOverlay';
 import { DestinationMarker } from './DestinationMarker';
 import { GuideMarker } from './GuideMarker';
-import { TripCamera } from './TripCamera';
+import { TripMapCamera } from './TripMapCamera';
 
 /** The map continues behind the panel's rounded corners. */
 const PANEL_OVERLAP = radii.sheet;
@@ -30,7 +30,9 @@ export function TripMap({ trip }: { trip: Trip }): ReactElement {
   const topInset = useSafeAreaInsets().top;
   const mapRef = useRef<MapCanvasHandle>(null);
   const [mapHeight, setMapHeight] = useState(0);
-  const [isFollowing, setIsFollowing] = useState(true);
+  // A gesture stops the following until the next status, which can put a guide outside the view.
+  const [statusAtGesture, setStatusAtGesture] = useState<TripStatus | null>(null);
+  const isFollowing = statusAtGesture !== trip.status;
   const margin = trip.guide ? MARKER_CLEARANCE : spacing.xl;
   const padding = {
     top: topInset + margin + (trip.guide ? TOP_BAR_HEIGHT : 0),
@@ -48,7 +50,7 @@ export function TripMap({ trip }: { trip: Trip }): ReactElement {
         ref={mapRef}
         initialCamera={{ bounds: calculateTripBounds(trip, trip.guideLocation), padding }}
         bottomInset={PANEL_OVERLAP}
-        onViewportChange={({ isUserGesture }) => isUserGesture && setIsFollowing(false)}
+        onViewportChange={({ isUserGesture }) => isUserGesture && setStatusAtGesture(trip.status)}
       >
         {!trip.guide && (
           <RadiusOverlay
@@ -68,13 +70,13 @@ export function TripMap({ trip }: { trip: Trip }): ReactElement {
         <GuideMarker key={trip.guideId} trip={trip} />
       </MapCanvas>
       {isFollowing ? (
-        <TripCamera key={mapHeight} trip={trip} mapRef={mapRef} padding={padding} />
+        <TripMapCamera key={mapHeight} trip={trip} mapRef={mapRef} padding={padding} />
       ) : (
         <IconButton
           icon="crosshairs-gps"
           label="Recenter the map"
           variant="floating"
-          onPress={() => setIsFollowing(true)}
+          onPress={() => setStatusAtGesture(null)}
           style={styles.recenterButton}
         />
       )}

@@ -7,14 +7,14 @@ import type { MapCanvasHandle } from '../../map/MapCanvas';
 
 const MAX_ZOOM = 14;
 
-interface TripCameraProps {
+interface TripMapCameraProps {
   trip: Trip;
   mapRef: RefObject<MapCanvasHandle | null>;
   padding: MapPadding;
 }
 
 /** Keeps the trip in view while mounted. It is a component so that the map does not re-render. */
-export function TripCamera({ trip, mapRef, padding }: TripCameraProps): null {
+export function TripMapCamera({ trip, mapRef, padding }: TripMapCameraProps): null {
   const bounds = calculateTripBounds(trip, useGuideLocation(trip));
   const fitBounds = useEffectEvent(() =>
     mapRef.current?.fitBounds({ bounds, padding, maxZoom: MAX_ZOOM }),
