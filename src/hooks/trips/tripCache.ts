@@ -90,7 +90,10 @@ function writeToOpenTrips(queryClient: QueryClient, trip: Trip, isNewToList: boo
 
 /** Writes a trip from a response or a frame to the cache, unless the cached copy is newer. */
 export function storeTrip(queryClient: QueryClient, receivedTrip: Trip): Trip {
-  const cachedTrip = findCachedTrip(queryClient, receivedTrip.id);
+  // The open list's copy comes first, because another list can update the detail query without it.
+  const cachedTrip =
+    listOpenTrips(queryClient).find(({ id }) => id === receivedTrip.id) ??
+    findCachedTrip(queryClient, receivedTrip.id);
   const trip = reconcileTrip(queryClient, receivedTrip);
   queryClient.setQueryData(buildTripQueryKey(trip.id), trip);
   if (trip.version === cachedTrip?.version) {
