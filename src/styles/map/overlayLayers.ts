@@ -83,7 +83,7 @@ export function createRadiusLayers(
     filter: ['==', ['get', 'index'], index],
     paint: {
       'fill-color': colors.primary,
-      'fill-opacity': index === highlightedIndex ? 0.26 : 0.12,
+      'fill-opacity': index === highlightedIndex ? 0.32 : 0.12,
       'fill-opacity-transition': { duration: PULSE_STEP_MS, delay: 0 },
     },
   }));
@@ -93,8 +93,11 @@ export function createRadiusLayers(
       id: `${source}-outline`,
       type: 'line',
       source,
-      filter: ['==', ['get', 'index'], RADIUS_RING_COUNT - 1],
-      paint: { 'line-color': colors.secondary, 'line-width': 1.2 },
+      paint: {
+        'line-color': colors.secondary,
+        'line-width': 1.2,
+        'line-opacity': ['match', ['get', 'index'], RADIUS_RING_COUNT - 1, 1, 0.25],
+      },
     },
   ];
 }
