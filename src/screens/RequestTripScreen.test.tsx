@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
 import { enableFakeTimers } from '../../test/fakeTimers';
 import { createGuideFixture } from '../../test/fixtures/guideFixture';
@@ -8,6 +9,7 @@ import { createSessionFixture, createUserFixture } from '../../test/fixtures/use
 import { fillField, pressButton, pressControl } from '../../test/interactions';
 import { renderScreen } from '../../test/renderApp';
 import { createTripRoutes, emitTripStatus } from '../../test/tripEvents';
+import { ScreenFooter } from '../components/common/ScreenFooter';
 
 const ESTIMATE_ROUTE = 'POST /trips/estimate';
 const CREATE_ROUTE = 'POST /trips';
@@ -114,6 +116,19 @@ it('opens the trip when its response is lost but its frame arrives', async () =>
   await emitTripStatus(services, createTripFixture({ status: 'matching', clientId }));
 
   expect(await screen.findByText(/^Searching within/)).toBeOnTheScreen();
+});
+
+it('keeps the estimate out of the footer while the keyboard is open', async () => {
+  await renderRequest();
+  await screen.findByText(/^Estimate for/);
+  const footer = within(screen.UNSAFE_getByType(ScreenFooter));
+  const keyboardEvent = { endCoordinates: { screenY: 308, height: 260 } };
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(footer.queryByText(/^Estimate for/)).toBeNull();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+  expect(footer.getByText(/^Estimate for/)).toBeOnTheScreen();
 });
 
 it('asks before discarding typed notes', async () => {

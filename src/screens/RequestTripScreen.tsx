@@ -10,7 +10,7 @@ import type { TripDraftParams } from '../lib/tripDraft';
 export function RequestTripScreen({ route }: StaticScreenProps<TripDraftParams>): ReactElement {
   const placeQuery = usePlace(route.params.placeId);
   return (
-    <Screen title="Request a guide">
+    <Screen isFooterDocked title="Request a guide">
       <QueryBoundary
         query={placeQuery}
         subject="this place"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTripRequestForm } from '../../../hooks/trips/useTripRequestForm';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { hasErrorCode } from '../../../lib/apiErrors';
 import type { TripDraftParams } from '../../../lib/tripDraft';
 import type { Place } from '../../../lib/places';
@@ -24,6 +25,9 @@ export function RequestForm({ place, params }: RequestFormProps): ReactElement {
   const request = useTripRequestForm(place, params);
   const { form, draft, estimateQuery, isCreated } = request;
   const isScheduled = draft.scheduledFor !== null;
+  // Above a keyboard, a small phone has no room for both the estimate and the focused field.
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const estimate = <EstimateSummary query={estimateQuery} groupSize={draft.groupSize} />;
 
   function getDisabledReason(): string | null {
     if (hasErrorCode(estimateQuery.error, 'outside_service_area')) {
@@ -51,9 +55,10 @@ export function RequestForm({ place, params }: RequestFormProps): ReactElement {
           placeholder="Experience, gear, where to meet (optional)"
           multiline
         />
+        {isKeyboardVisible && estimate}
       </ScreenBody>
       <ScreenFooter>
-        <EstimateSummary query={estimateQuery} groupSize={draft.groupSize} />
+        {!isKeyboardVisible && estimate}
         <RequestButton
           label={isScheduled ? 'Schedule trip' : 'Request now'}
           isScheduled={isScheduled}

@@ -22,7 +22,7 @@ export function TripSummary({ trip }: { trip: Trip }): ReactElement {
   const { form, feedback, canRate, canTip } = feedbackForm;
   const isCompleted = trip.status === 'completed';
   return (
-    <Screen title="Trip summary">
+    <Screen isFooterDocked title="Trip summary">
       <ScreenBody keyboardDismissMode="interactive">
         <CancellationNotice trip={trip} />
         <Receipt trip={trip} />
