@@ -52,6 +52,9 @@ test('request trip', async ({ page, phone, screens, server }) => {
   await phone.pressButton('Schedule trip');
   await expect(phone.getText('Upcoming trip')).toBeVisible();
   await screens.captureVariants('upcoming-trip');
+  await phone.setOffline(true);
+  await screens.captureState('upcoming-trip-offline');
+  await phone.setOffline(false);
   await phone.pressButton('Back');
 
   await phone.pressButton('Request again');
@@ -77,6 +80,9 @@ test('matching, trip live and trip summary', async ({ page, phone, screens, serv
   await screens.captureState('trip-live-delayed');
   await phone.pressButton(/^Cancel trip/);
   await screens.captureState('trip-live-cancel');
+  await failRequests(page, /cancel$/);
+  await phone.pressButton(/^Cancel and pay/);
+  await screens.captureState('trip-live-error');
   await phone.pressButton('Keep my trip');
 
   await sendGuidePoint(server, { guideId: 'priya-n', lat: trip.place.lat, lon: trip.place.lon });
@@ -110,6 +116,14 @@ test('matching, trip live and trip summary', async ({ page, phone, screens, serv
   await expect(phone.getText(/^Paid$/)).toBeVisible();
   await phone.getText(/^Paid$/).scrollIntoViewIfNeeded();
   await screens.captureVariants('trip-summary');
+  await phone.setOffline(true);
+  await screens.captureState('trip-summary-offline');
+  await phone.setOffline(false);
+
+  const restoreRatings = await failRequests(page, /^\/ratings$/);
+  await phone.pressButton(/^Submit and tip/);
+  await screens.captureState('trip-summary-error');
+  await restoreRatings();
 
   await phone.fillField('Comment', 'Priya knew every bird by its call.');
   await phone.pressButton(/^Submit and tip/);
@@ -117,9 +131,21 @@ test('matching, trip live and trip summary', async ({ page, phone, screens, serv
   await screens.captureState('trip-summary-rated');
 });
 
+test('matching on a weak signal', async ({ page, phone, screens, server }) => {
+  await page.routeWebSocket(/\/ws$/, (socket) => socket.close());
+  await phone.restartApp();
+  await openNewTrip(server, phone, 'matching');
+  await failRequests(page, /^\/trips$/);
+  await expect(phone.getText('Reconnecting')).toBeVisible();
+  await screens.captureState('matching-error');
+});
+
 test('no match', async ({ phone, screens, server }) => {
   await openNewTrip(server, phone, 'matching', { placeName: 'Molasses Reef' });
   await screens.captureState('matching-no-guides');
+  await phone.setOffline(true);
+  await screens.captureState('matching-offline');
+  await phone.setOffline(false);
 
   await server.advanceClock(10 * MINUTE_MS);
   await screens.captureState('matching-no-match');

@@ -29,16 +29,14 @@ function formatTerms(lateFeeCents: number, remainingFreeMs: number): string {
 export function CancelTripButton({ trip, isCompact, style }: CancelTripButtonProps): ReactElement {
   const isOnline = useIsOnline();
   const remainingFreeMs = Date.parse(trip.freeCancelEndsAt) - useServerNow().getTime();
-  const { mutate, reset, isPending, error } = useCancelTrip(trip.id);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { mutate, openSheet, sheetProps } = useCancelTrip(trip.id);
   // Fixed when the sheet opens, so that the fee cannot appear just as the explorer confirms.
   const [shownFeeCents, setShownFeeCents] = useState(0);
   const fee = formatCents(shownFeeCents);
 
-  function openSheet(): void {
-    reset();
+  function showCurrentFee(): void {
     setShownFeeCents(remainingFreeMs >= 0 ? 0 : trip.lateCancelFeeCents);
-    setIsConfirming(true);
+    openSheet();
   }
 
   function showChangedFee(refusal: Error): void {
@@ -56,11 +54,11 @@ export function CancelTripButton({ trip, isCompact, style }: CancelTripButtonPro
             : `Cancel trip · ${formatTerms(trip.lateCancelFeeCents, remainingFreeMs)}`
         }
         variant={trip.guide ? 'text' : 'outline'}
-        onPress={openSheet}
+        onPress={showCurrentFee}
         style={style}
       />
       <ConfirmSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         isDestructive
         title="Cancel this trip?"
         message={
@@ -70,11 +68,8 @@ export function CancelTripButton({ trip, isCompact, style }: CancelTripButtonPro
         }
         confirmLabel={shownFeeCents === 0 ? 'Cancel for free' : `Cancel and pay ${fee}`}
         dismissLabel="Keep my trip"
-        isLoading={isPending}
         disabledReason={isOnline ? null : 'You’re offline. Cancelling needs a connection.'}
-        error={error}
         onConfirm={() => mutate(shownFeeCents, { onError: showChangedFee })}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useEndTrip } from '../../../hooks/trips/useTripMutations';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Trip } from '../../../lib/trips';
@@ -8,29 +8,19 @@ import { ConfirmSheet } from '../../common/ConfirmSheet';
 
 export function EndTripButton({ trip }: { trip: Trip }): ReactElement {
   const isOnline = useIsOnline();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, reset, isPending, error } = useEndTrip(trip.id);
+  const { mutate, openSheet, sheetProps } = useEndTrip(trip.id);
   const fare = trip.runningFare && ` It’s ${formatCents(trip.runningFare.fareCents)} so far.`;
-
-  function openSheet(): void {
-    reset();
-    setIsConfirming(true);
-  }
-
   return (
     <>
       <Button label="End trip" variant="outline" onPress={openSheet} />
       <ConfirmSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         title="End this trip?"
         message={`This stops the clock and charges the fare to your card.${fare ?? ''}`}
         confirmLabel="End trip and pay"
         dismissLabel="Keep going"
-        isLoading={isPending}
         disabledReason={isOnline ? null : 'You’re offline. Your guide can also end the trip.'}
-        error={error}
         onConfirm={mutate}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

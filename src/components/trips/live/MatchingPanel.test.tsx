@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { advanceTime, enableFakeTimers } from '../../../../test/fakeTimers';
 import {
   createEstimateFixture,
@@ -35,6 +36,13 @@ it('warns during a long search that a fee applies once a guide accepts', async (
   expect(screen.getByText(/A fee applies once a guide accepts/)).toBeOnTheScreen();
 });
 
+it('asks to keep the app open when there is no push gateway', async () => {
+  const services = { ...createFakeServices(), pushGateway: undefined };
+  await renderTrip({ status: 'matching' }, { services });
+
+  expect(screen.getByText(/Keep the app open/)).toBeOnTheScreen();
+});
+
 it('returns to the search when the guide withdraws', async () => {
   const services = await renderTrip({ status: 'guide_en_route' });
 
@@ -43,6 +51,50 @@ it('returns to the search when the guide withdraws', async () => {
 
   expect(await screen.findByText(/Your guide had to withdraw/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Maya R. on the map')).not.toBeOnTheScreen();
+});
+
+it('says that it is reconnecting while the socket and the poll both fail', async () => {
+  const { network } = await renderTrip({ status: 'matching' });
+  network.routes['GET /trips'] = () => Promise.reject(new TypeError('Network request failed'));
+
+  await advanceTime(16_000);
+
+  expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+});
+
+it('brings the accepting guide into view after the explorer has moved the map', async () => {
+  const services = await renderTrip({ status: 'matching' });
+  await screen.findByTestId('map-view');
+  await act(async () => services.map.moveByGesture({ center: { lat: 45, lon: -90 }, zoom: 9 }));
+
+  await emitTripStatus(services, createTripFixture({ status: 'accepted' }));
+  await advanceTime(100);
+
+  expect(services.map.cameraMoves.at(-1).center.lat).toBeCloseTo(37.6, 1);
+});
+
+describe('a cancellation that times out after its sheet has closed', () => {
+  async function cancelWhileStatusChanges(status) {
+    const routes = { 'POST /trips/trip-1/cancel': () => new Promise(() => {}) };
+    const services = await renderTrip({ status: 'matching' }, { routes });
+    await pressButton('Cancel');
+    await pressButton('Cancel for free');
+    await emitTripStatus(services, createTripFixture({ status }));
+    await advanceTime(100);
+    await advanceTime(8000);
+  }
+
+  it('is reported when a guide has accepted meanwhile', async () => {
+    await cancelWhileStatusChanges('accepted');
+
+    expect(screen.getByText(/^Your trip isn’t cancelled yet/)).toBeOnTheScreen();
+  });
+
+  it('is not reported when only its response was lost', async () => {
+    await cancelWhileStatusChanges('cancelled');
+
+    expect(screen.queryByText(/^Your trip isn’t cancelled yet/)).not.toBeOnTheScreen();
+  });
 });
 
 describe('without a match', () => {

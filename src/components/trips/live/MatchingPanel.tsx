@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServerNow } from '../../../hooks/trips/useServerNow';
 import type { Trip } from '../../../lib/trips';
+import { useServices } from '../../../services/appServices';
 import { formatTimer, MINUTE_MS, SECOND_MS } from '../../../utils/duration';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
@@ -40,6 +41,7 @@ function OfferRow({ trip, now }: { trip: Trip; now: Date }): ReactElement {
 
 export function MatchingPanel({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
+  const { pushGateway } = useServices();
   const now = useServerNow();
   const elapsedMs = now.getTime() - Date.parse(trip.matchingStartsAt ?? trip.createdAt);
   const isFeeImminent =
@@ -69,6 +71,7 @@ export function MatchingPanel({ trip }: { trip: Trip }): ReactElement {
       <AppText variant="detail" color="textMuted" align="center">
         Cancelling is free while we search.
         {isFeeImminent && ' A fee applies once a guide accepts.'}
+        {!pushGateway && ' Keep the app open to see your match.'}
       </AppText>
     </>
   );

@@ -20,7 +20,7 @@ export function PanelHeader({ trip, children, leading, trailing }: PanelHeaderPr
         <AppText role="heading" variant="heading" numberOfLines={3}>
           {getTripHeadline(trip)}
         </AppText>
-        <AppText variant="detail" color="textMuted" numberOfLines={3}>
+        <AppText variant="detail" color="textMuted">
           {children}
         </AppText>
       </Column>
