@@ -1,5 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
-import { getTripFilter } from '../src/lib/tripStatus';
+import { isTripEnded } from '../src/lib/tripStatus';
 import { createGuideLocationFixture, createInstant } from './fixtures/tripFixture';
 
 /** Returns the fake network's routes that list and read `trips`. */
@@ -12,7 +12,7 @@ export function createTripRoutes(...trips) {
   return {
     'GET /trips': ({ query }) => ({
       items: trips
-        .filter((trip) => getTripFilter(trip) === query.get('filter'))
+        .filter((trip) => query.get('filter') === (isTripEnded(trip) ? 'past' : 'open'))
         .map(advanceServerTime),
       nextCursor: null,
     }),

@@ -1,4 +1,4 @@
-import type { Trip, TripFilter, TripStatus } from './trips';
+import type { Trip, TripStatus } from './trips';
 
 const STATUS_LABELS: Record<TripStatus, string> = {
   scheduled: 'Scheduled',
@@ -19,14 +19,6 @@ export function isTripEnded({ status }: Trip): boolean {
 
 export function isGuideTraveling({ status }: Trip): boolean {
   return status === 'accepted' || status === 'guide_en_route';
-}
-
-/** Returns the list that `trip` belongs to. */
-export function getTripFilter(trip: Trip): TripFilter {
-  if (trip.status === 'scheduled') {
-    return 'upcoming';
-  }
-  return isTripEnded(trip) ? 'past' : 'active';
 }
 
 /** Returns a short label such as "On the way", for a badge or a subtitle. */

@@ -11,7 +11,6 @@ export type GuideEligibility = Schemas['GuideEligibility'];
 export type GuideLocation = Schemas['GuideLocation'];
 export type Rating = Schemas['Rating'];
 
-export type TripFilter = 'upcoming' | 'active' | 'past';
 
 const TRIP_PAGE_SIZE = 20;
 
@@ -21,7 +20,7 @@ export function fetchTrip(api: ApiClient, id: string): Promise<Trip> {
 
 export function fetchTripPage(
   api: ApiClient,
-  filter: TripFilter,
+  filter: 'open' | 'past',
   cursor?: string,
 ): Promise<TripPage> {
   const query = { filter, cursor, limit: TRIP_PAGE_SIZE };

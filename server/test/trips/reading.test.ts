@@ -32,6 +32,7 @@ describe('GET /trips', () => {
   it.each([
     { query: 'filter=upcoming&limit=1', expectedPages: [['today'], ['tomorrow']] },
     { query: 'filter=active', expectedPages: [['now']] },
+    { query: 'filter=open', expectedPages: [['tomorrow', 'today', 'now']] },
     { query: 'filter=past&limit=2', expectedPages: [['latest', 'older'], ['oldest']] },
     {
       query: 'limit=3',

@@ -1,7 +1,7 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import type { Trip, TripPage } from '../../lib/trips';
-import { getTripFilter, getTripHeadline, isTripEnded } from '../../lib/tripStatus';
+import { getTripHeadline, isTripEnded } from '../../lib/tripStatus';
 import { recordServerTime } from '../../stores/serverClockStore';
 import { USER_QUERY_KEY } from '../account/useAccount';
 
@@ -65,15 +65,13 @@ export function reconcileTrip(queryClient: QueryClient, receivedTrip: Trip): Tri
 
 /** Reconciles a fetched list of open trips, and refetches the trips that have left the list. */
 export function reconcileOpenTrips(queryClient: QueryClient, receivedTrips: Trip[]): Trip[] {
-  // A trip that falls due between the two list requests is in both responses.
-  const tripsById = new Map(
-    receivedTrips.map((trip) => [trip.id, reconcileTrip(queryClient, trip)]),
-  );
-  for (const { id } of listOpenTrips(queryClient).filter((trip) => !tripsById.has(trip.id))) {
+  const trips = receivedTrips.map((trip) => reconcileTrip(queryClient, trip));
+  const receivedIds = new Set(trips.map(({ id }) => id));
+  for (const { id } of listOpenTrips(queryClient).filter((trip) => !receivedIds.has(trip.id))) {
     void queryClient.invalidateQueries({ queryKey: buildTripQueryKey(id) });
     void queryClient.invalidateQueries({ queryKey: PAST_TRIPS_QUERY_KEY });
   }
-  return [...tripsById.values()].filter((trip) => !isTripEnded(trip));
+  return trips.filter((trip) => !isTripEnded(trip));
 }
 
 function writeToOpenTrips(queryClient: QueryClient, trip: Trip, isNewToList: boolean): void {
@@ -90,17 +88,15 @@ function writeToOpenTrips(queryClient: QueryClient, trip: Trip, isNewToList: boo
 
 /** Writes a trip from a response or a frame to the cache, unless the cached copy is newer. */
 export function storeTrip(queryClient: QueryClient, receivedTrip: Trip): Trip {
-  // The open list's copy comes first, because another list can update the detail query without it.
-  const cachedTrip =
-    listOpenTrips(queryClient).find(({ id }) => id === receivedTrip.id) ??
-    findCachedTrip(queryClient, receivedTrip.id);
+  const openTrip = listOpenTrips(queryClient).find(({ id }) => id === receivedTrip.id);
+  // The open list's copy can be the older one, because the past list updates only the detail query.
+  const previousTrip = openTrip ?? findCachedTrip(queryClient, receivedTrip.id);
   const trip = reconcileTrip(queryClient, receivedTrip);
   queryClient.setQueryData(buildTripQueryKey(trip.id), trip);
-  if (trip.version === cachedTrip?.version) {
+  if (trip.version === previousTrip?.version) {
     return trip;
   }
-  const hasChangedList = !cachedTrip || getTripFilter(cachedTrip) !== getTripFilter(trip);
-  writeToOpenTrips(queryClient, trip, hasChangedList && !isTripEnded(trip));
+  writeToOpenTrips(queryClient, trip, !openTrip && !isTripEnded(trip));
   if (isTripEnded(trip)) {
     void queryClient.invalidateQueries({ queryKey: PAST_TRIPS_QUERY_KEY });
   }

@@ -34,16 +34,7 @@ export function useOpenTrips(): UseQueryResult<OpenTrips> {
   return useQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: OPEN_TRIPS_QUERY_KEY,
-    async queryFn() {
-      const pages = await Promise.all([
-        fetchTripPage(api, 'upcoming'),
-        fetchTripPage(api, 'active'),
-      ]);
-      return reconcileOpenTrips(
-        queryClient,
-        pages.flatMap(({ items }) => items),
-      );
-    },
+    queryFn: async () => reconcileOpenTrips(queryClient, (await fetchTripPage(api, 'open')).items),
     select: groupOpenTrips,
     // The Emergency screen also reads the cached trips after the session has expired.
     enabled: isSignedIn,

@@ -7,6 +7,7 @@ import type { TripRow } from './tables.js';
 const STATUSES_BY_FILTER = {
   upcoming: ['scheduled'],
   active: ACTIVE_STATUSES,
+  open: ['scheduled', ...ACTIVE_STATUSES],
   past: TERMINAL_STATUSES,
 } as const;
 

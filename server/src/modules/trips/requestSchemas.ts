@@ -56,7 +56,10 @@ export const estimateRequestSchema = tripFormSchema
 export type EstimateRequest = z.infer<typeof estimateRequestSchema>;
 
 export const tripListQuerySchema = z.object({
-  filter: z.enum(['upcoming', 'active', 'past']).optional(),
+  filter: z
+    .enum(['upcoming', 'active', 'open', 'past'])
+    .optional()
+    .describe('`open` selects both upcoming and active trips.'),
   cursor: createCursorSchema(z.tuple([instantInputSchema, uuidSchema])).optional(),
   limit: limitParamSchema,
 });
