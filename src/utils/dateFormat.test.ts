@@ -20,6 +20,7 @@ it.each([
   ['2027-01-10T06:59Z', 'Today'],
   ['2027-01-10T07:00Z', 'Tomorrow'],
   ['2027-01-11T07:00Z', 'Mon, Jan 11'],
+  ['2027-01-01T06:59Z', 'Dec 31, 2026'],
 ])("names the day of %s by the place's calendar", (instant, expected) => {
   const now = new Date('2027-01-09T16:00Z');
 

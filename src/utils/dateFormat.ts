@@ -36,13 +36,16 @@ export function formatDay(instant: Date, timeZone: string): string {
   return formatInstant(instant, { timeZone, weekday: 'short', month: 'short', day: 'numeric' });
 }
 
-/** Formats as "Today", "Tomorrow", "Yesterday" or "Sat, Jan 9". */
+/** Formats as "Today", "Tomorrow", "Sat, Jan 9" or, in an earlier year, "Dec 5, 2026". */
 export function formatRelativeDay(instant: Date, timeZone: string, now: Date): string {
-  const dayOffset = differenceInCalendarDays(
-    parseISO(toCalendarDate(instant, timeZone)),
-    parseISO(toCalendarDate(now, timeZone)),
+  const calendarDate = toCalendarDate(instant, timeZone);
+  const day = parseISO(calendarDate);
+  const today = parseISO(toCalendarDate(now, timeZone));
+  const isEarlierYear = day.getFullYear() < today.getFullYear();
+  return (
+    RELATIVE_DAY_NAMES.get(differenceInCalendarDays(day, today)) ??
+    (isEarlierYear ? formatCalendarDate(calendarDate) : formatDay(instant, timeZone))
   );
-  return RELATIVE_DAY_NAMES.get(dayOffset) ?? formatDay(instant, timeZone);
 }
 
 /** Formats as "Today, 2:15 PM MST". */
