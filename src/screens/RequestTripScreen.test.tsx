@@ -249,7 +249,7 @@ describe('blocked requests', () => {
 
     await act(async () => network.setOnline(false));
 
-    expect(screen.getByText(/Requesting a guide needs a connection/)).toBeOnTheScreen();
+    expect(screen.getByText(/Requesting a guide needs a signal/)).toBeOnTheScreen();
     expect(getSubmitButton()).toBeDisabled();
   });
 

@@ -68,7 +68,7 @@ export function CancelTripButton({ trip, isCompact, style }: CancelTripButtonPro
         }
         confirmLabel={shownFeeCents === 0 ? 'Cancel for free' : `Cancel and pay ${fee}`}
         dismissLabel="Keep my trip"
-        disabledReason={isOnline ? null : 'You’re offline. Cancelling needs a connection.'}
+        disabledReason={isOnline ? null : 'You’re offline. Cancelling needs a signal.'}
         onConfirm={() => mutate(shownFeeCents, { onError: showChangedFee })}
       />
     </>

@@ -134,6 +134,14 @@ describe('without a match', () => {
     });
   });
 
+  it('opens the chat history', async () => {
+    await renderTrip({ status: 'no_match' });
+
+    await pressButton(/Chat history/);
+
+    expect(await screen.findByText(/its chat is closed/)).toBeOnTheScreen();
+  });
+
   it('does not offer Widen tier to a tier 3 explorer', async () => {
     const session = createSessionFixture({ user: createUserFixture({ tier: 3 }) });
     await renderTrip({ status: 'no_match' }, { session });

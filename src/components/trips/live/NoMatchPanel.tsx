@@ -8,6 +8,7 @@ import { HIGHEST_TIER } from '../../../utils/tier';
 import { Button } from '../../common/Button';
 import { RowCard } from '../../common/Card';
 import { ModalSheet } from '../../common/ModalSheet';
+import { ChatHistoryRow } from '../ChatHistoryRow';
 import { RequestButton } from '../request/RequestButton';
 import { PanelHeader } from './PanelHeader';
 import { RequestRow } from './RequestRow';
@@ -33,6 +34,7 @@ export function NoMatchPanel({ trip }: { trip: Trip }): ReactElement {
       </PanelHeader>
       <RowCard>
         <RequestRow trip={trip} />
+        <ChatHistoryRow tripId={trip.id} />
       </RowCard>
       <RequestButton label="Retry" {...submission} onPress={() => mutate(trip.maxRateCents)} />
       {tier < HIGHEST_TIER && (

@@ -32,7 +32,7 @@ export function RequestButton({
 
   function getDisabledReason(): string | null | undefined {
     if (!isOnline) {
-      return 'You’re offline. Requesting a guide needs a connection.';
+      return 'You’re offline. Requesting a guide needs a signal.';
     }
     if (activeTrip && !isScheduled) {
       return 'You already have a trip under way. You can still schedule one for later.';

@@ -33,7 +33,7 @@ export function SummaryFooter({ trip, feedbackForm }: SummaryFooterProps): React
         <Button
           label={getSubmitLabel(feedbackForm)}
           isLoading={isPending}
-          disabledReason={isOnline ? null : 'You’re offline. Ratings and tips need a connection.'}
+          disabledReason={isOnline ? null : 'You’re offline. Ratings and tips need a signal.'}
           onPress={submitForm}
         />
       </ScreenFooter>

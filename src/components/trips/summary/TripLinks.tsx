@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useUnreadCount } from '../../../hooks/chat/useUnreadCount';
 import { useActivityLabel } from '../../../hooks/useActivities';
 import { getRepeatParams } from '../../../lib/tripDraft';
 import { formatGroupSize } from '../../../lib/tripFormat';
@@ -8,11 +7,11 @@ import type { Trip } from '../../../lib/trips';
 import { joinDetails } from '../../../utils/text';
 import { RowCard } from '../../common/Card';
 import { ListRow } from '../../common/ListRow';
+import { ChatHistoryRow } from '../ChatHistoryRow';
 
 export function TripLinks({ trip }: { trip: Trip }): ReactElement {
   const navigation = useNavigation();
   const getActivityLabel = useActivityLabel();
-  const unreadCount = useUnreadCount(trip.id);
   const { guide, place } = trip;
   return (
     <RowCard>
@@ -33,13 +32,7 @@ export function TripLinks({ trip }: { trip: Trip }): ReactElement {
           onPress={() => navigation.navigate('GuideProfile', { guideId: guide.id })}
         />
       )}
-      <ListRow
-        icon="message-text-outline"
-        label="Chat history"
-        value={unreadCount > 0 ? `${unreadCount} unread` : undefined}
-        valueColor="secondary"
-        onPress={() => navigation.navigate('Chat', { tripId: trip.id })}
-      />
+      <ChatHistoryRow tripId={trip.id} />
       {!place.isRemoved && (
         <ListRow
           icon="replay"

@@ -164,6 +164,6 @@ describe('rating and tip', () => {
     await act(async () => network.setOnline(false));
 
     expect(screen.getByRole('button', { name: 'Submit rating' })).toBeDisabled();
-    expect(screen.getByText(/Ratings and tips need a connection/)).toBeOnTheScreen();
+    expect(screen.getByText(/Ratings and tips need a signal/)).toBeOnTheScreen();
   });
 });
