@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 import { addTip, rateTrip, type Trip } from '../../lib/trips';
@@ -40,7 +40,13 @@ export function useFeedbackForm(trip: Trip): FeedbackForm {
   const api = useApi();
   const queryClient = useQueryClient();
   const now = useServerNow(MINUTE_MS);
-  const [tipClientId, setTipClientId] = useState(() => createUuid());
+  const tipClientIdRef = useRef<string>(null);
+  // A retry after a lost response reuses the ID; an attempt after a decline needs a new one.
+  useEffect(() => {
+    if (trip.tipStatus === 'failed') {
+      tipClientIdRef.current = null;
+    }
+  }, [trip.tipStatus, trip.version]);
 
   const canRate = trip.status === 'completed' && trip.rating === null;
   const isTipWindowOpen = trip.tipDeadlineAt !== null && now <= new Date(trip.tipDeadlineAt);
@@ -57,9 +63,9 @@ export function useFeedbackForm(trip: Trip): FeedbackForm {
     }
     const amountCents = getTipCents(values);
     if (canTip && amountCents !== null) {
-      storeTrip(queryClient, await addTip(api, trip.id, { clientId: tipClientId, amountCents }));
-      // A retry after a lost response reuses the ID; an attempt after a decline needs a new one.
-      setTipClientId(createUuid());
+      tipClientIdRef.current ??= createUuid();
+      const tip = { clientId: tipClientIdRef.current, amountCents };
+      storeTrip(queryClient, await addTip(api, trip.id, tip));
     }
   }
 

@@ -3,7 +3,7 @@ import { enableFakeTimers } from '../../../../test/fakeTimers';
 import { createInstant, createTripFixture } from '../../../../test/fixtures/tripFixture';
 import { fillField, pressButton, pressControl } from '../../../../test/interactions';
 import { renderTrip } from '../../../../test/renderTrip';
-import { createTripRoutes } from '../../../../test/tripEvents';
+import { createTripRoutes, emitTripStatus } from '../../../../test/tripEvents';
 
 const RATING_ROUTE = 'POST /ratings';
 const TIP_ROUTE = 'POST /trips/trip-1/tip';
@@ -146,6 +146,21 @@ describe('rating and tip', () => {
 
     await waitFor(() => expect(listBodies(network, TIP_ROUTE)).toHaveLength(2));
     const [firstTip, secondTip] = listBodies(network, TIP_ROUTE);
+    expect(secondTip.clientId).not.toBe(firstTip.clientId);
+  });
+
+  it('uses a new clientId after a declined tip whose response was lost', async () => {
+    const services = await renderSummary({}, { [TIP_ROUTE]: rejectRequest });
+    await pressControl('radio', /^20%/);
+    await pressButton('Tip $15.00');
+    await screen.findByText(/We couldn’t reach/);
+    await emitTripStatus(services, createUpdatedTrip({ tipStatus: 'failed' }));
+    await screen.findByText('Your tip didn’t go through');
+
+    await pressButton('Tip $15.00');
+
+    await waitFor(() => expect(listBodies(services.network, TIP_ROUTE)).toHaveLength(2));
+    const [firstTip, secondTip] = listBodies(services.network, TIP_ROUTE);
     expect(secondTip.clientId).not.toBe(firstTip.clientId);
   });
 
