@@ -8,7 +8,6 @@ import { ReadOnlyFooter } from '../components/chat/ReadOnlyFooter';
 import { Avatar } from '../components/common/Avatar';
 import { QueryBoundary } from '../components/common/QueryBoundary';
 import { Screen } from '../components/common/Screen';
-import { ScreenBody } from '../components/common/ScreenBody';
 import { useSendMessage } from '../hooks/chat/useSendMessage';
 import { useLiveStatusLabel } from '../hooks/trips/useGuideLocation';
 import { useTrip } from '../hooks/trips/useTrip';
@@ -46,11 +45,9 @@ export function ChatScreen({ route }: StaticScreenProps<{ tripId: string }>): Re
   if (!trip) {
     return (
       <Screen title="Chat">
-        <ScreenBody>
           <QueryBoundary query={tripQuery} subject="this chat" skeleton={<ChatSkeleton />}>
             {() => null}
           </QueryBoundary>
-        </ScreenBody>
       </Screen>
     );
   }

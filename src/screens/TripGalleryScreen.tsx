@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { IconButton } from '../components/common/IconButton';
 import { QueryBoundary } from '../components/common/QueryBoundary';
 import { Screen } from '../components/common/Screen';
-import { ScreenBody } from '../components/common/ScreenBody';
 import { StateMessage } from '../components/common/StateMessage';
 import { PhotoGrid, PhotoGridSkeleton } from '../components/photos/PhotoGrid';
 import { useTripPhotos } from '../hooks/photos/useTripPhotos';
@@ -38,14 +37,12 @@ export function TripGalleryScreen({ route }: StaticScreenProps<{ tripId: string 
               onRefresh={photosQuery.refetch}
             />
           ) : (
-            <ScreenBody>
               <StateMessage
                 icon="camera-outline"
                 title="No photos yet"
                 message="Photos you take on this trip are stamped with the place and date, and kept here."
                 action={canTakePhoto ? { label: 'Take a photo', onPress: openCamera } : undefined}
               />
-            </ScreenBody>
           )
         }
       </QueryBoundary>

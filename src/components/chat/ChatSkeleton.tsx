@@ -25,4 +25,4 @@ export function ChatSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: spacing.xl } });
+const styles = StyleSheet.create({ skeleton: { gap: spacing.xl, padding: spacing.lg } });

@@ -7,7 +7,6 @@ import type { Trip } from '../../lib/trips';
 import { getGivenName, isTripEnded } from '../../lib/tripStatus';
 import { createStyleHook } from '../../styles/theme';
 import { QueryBoundary } from '../common/QueryBoundary';
-import { ScreenBody } from '../common/ScreenBody';
 import { StateMessage } from '../common/StateMessage';
 import { ChatNotice } from './ChatNotice';
 import { ChatSkeleton } from './ChatSkeleton';
@@ -45,7 +44,6 @@ export function Conversation({ trip, listRef }: ConversationProps): ReactElement
       {hasEntries ? (
         <MessageList ref={listRef} trip={trip} entries={entries} />
       ) : (
-        <ScreenBody>
           <QueryBoundary query={messagesQuery} subject="your messages" skeleton={<ChatSkeleton />}>
             {() => (
               <StateMessage
@@ -55,7 +53,6 @@ export function Conversation({ trip, listRef }: ConversationProps): ReactElement
               />
             )}
           </QueryBoundary>
-        </ScreenBody>
       )}
     </View>
   );

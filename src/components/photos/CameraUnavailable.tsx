@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { useCameraAccess } from '../../hooks/photos/useCameraAccess';
 import { useServices } from '../../services/appServices';
-import { ScreenBody } from '../common/ScreenBody';
 import { StateMessage } from '../common/StateMessage';
 import { CameraFailureMessage } from './CameraFailureMessage';
 import { ViewfinderLayout } from './ViewfinderLayout';
@@ -22,8 +21,7 @@ export function CameraUnavailable({ access }: CameraUnavailableProps): ReactElem
     return <ViewfinderLayout isStarting />;
   }
   return (
-    <ScreenBody>
-      {access.data.isGranted ? (
+      access.data.isGranted ? (
         <StateMessage
           icon="camera-off-outline"
           title="No camera found"
@@ -37,7 +35,6 @@ export function CameraUnavailable({ access }: CameraUnavailableProps): ReactElem
           message="Trailhail uses the camera only for your trip photos. Allow it in Settings to take one."
           action={{ label: 'Open Settings', onPress: links.openSettings }}
         />
-      )}
-    </ScreenBody>
+      )
   );
 }
