@@ -11,7 +11,6 @@ export type GuideEligibility = Schemas['GuideEligibility'];
 export type GuideLocation = Schemas['GuideLocation'];
 export type Rating = Schemas['Rating'];
 
-
 const TRIP_PAGE_SIZE = 20;
 
 export function fetchTrip(api: ApiClient, id: string): Promise<Trip> {

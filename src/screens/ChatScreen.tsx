@@ -45,9 +45,9 @@ export function ChatScreen({ route }: StaticScreenProps<{ tripId: string }>): Re
   if (!trip) {
     return (
       <Screen title="Chat">
-          <QueryBoundary query={tripQuery} subject="this chat" skeleton={<ChatSkeleton />}>
-            {() => null}
-          </QueryBoundary>
+        <QueryBoundary query={tripQuery} subject="this chat" skeleton={<ChatSkeleton />}>
+          {() => null}
+        </QueryBoundary>
       </Screen>
     );
   }

@@ -37,12 +37,12 @@ export function TripGalleryScreen({ route }: StaticScreenProps<{ tripId: string 
               onRefresh={photosQuery.refetch}
             />
           ) : (
-              <StateMessage
-                icon="camera-outline"
-                title="No photos yet"
-                message="Photos you take on this trip are stamped with the place and date, and kept here."
-                action={canTakePhoto ? { label: 'Take a photo', onPress: openCamera } : undefined}
-              />
+            <StateMessage
+              icon="camera-outline"
+              title="No photos yet"
+              message="Photos you take on this trip are stamped with the place and date, and kept here."
+              action={canTakePhoto ? { label: 'Take a photo', onPress: openCamera } : undefined}
+            />
           )
         }
       </QueryBoundary>

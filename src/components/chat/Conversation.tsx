@@ -44,15 +44,15 @@ export function Conversation({ trip, listRef }: ConversationProps): ReactElement
       {hasEntries ? (
         <MessageList ref={listRef} trip={trip} entries={entries} />
       ) : (
-          <QueryBoundary query={messagesQuery} subject="your messages" skeleton={<ChatSkeleton />}>
-            {() => (
-              <StateMessage
-                icon="chat-outline"
-                title={isTripEnded(trip) ? 'No messages' : 'No messages yet'}
-                message={describeEmptyChat(trip)}
-              />
-            )}
-          </QueryBoundary>
+        <QueryBoundary query={messagesQuery} subject="your messages" skeleton={<ChatSkeleton />}>
+          {() => (
+            <StateMessage
+              icon="chat-outline"
+              title={isTripEnded(trip) ? 'No messages' : 'No messages yet'}
+              message={describeEmptyChat(trip)}
+            />
+          )}
+        </QueryBoundary>
       )}
     </View>
   );

@@ -20,21 +20,19 @@ export function CameraUnavailable({ access }: CameraUnavailableProps): ReactElem
   if (!access.data) {
     return <ViewfinderLayout isStarting />;
   }
-  return (
-      access.data.isGranted ? (
-        <StateMessage
-          icon="camera-off-outline"
-          title="No camera found"
-          message="This device has no camera that Trailhail can use."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      ) : (
-        <StateMessage
-          icon="camera-lock-outline"
-          title="Camera access is off"
-          message="Trailhail uses the camera only for your trip photos. Allow it in Settings to take one."
-          action={{ label: 'Open Settings', onPress: links.openSettings }}
-        />
-      )
+  return access.data.isGranted ? (
+    <StateMessage
+      icon="camera-off-outline"
+      title="No camera found"
+      message="This device has no camera that Trailhail can use."
+      action={{ label: 'Go back', onPress: navigation.goBack }}
+    />
+  ) : (
+    <StateMessage
+      icon="camera-lock-outline"
+      title="Camera access is off"
+      message="Trailhail uses the camera only for your trip photos. Allow it in Settings to take one."
+      action={{ label: 'Open Settings', onPress: links.openSettings }}
+    />
   );
 }
