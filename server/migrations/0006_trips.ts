@@ -4,7 +4,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TABLE trips (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-      client_id uuid NOT NULL,
+      client_id text NOT NULL,
       user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
       version integer NOT NULL DEFAULT 1,
       status text NOT NULL CHECK (status IN (

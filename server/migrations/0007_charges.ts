@@ -8,7 +8,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       -- Not a foreign key: a charge record outlives the trips of a deleted account.
       trip_id uuid NOT NULL,
       kind text NOT NULL CHECK (kind IN ('fare', 'cancel_fee', 'tip')),
-      client_id uuid,
+      client_id text,
       amount_cents integer NOT NULL CHECK (amount_cents > 0),
       status text NOT NULL CHECK (status IN ('pending', 'succeeded', 'failed')),
       is_superseded boolean NOT NULL DEFAULT false CHECK (status = 'failed' OR NOT is_superseded),

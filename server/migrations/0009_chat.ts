@@ -7,7 +7,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       trip_id uuid NOT NULL REFERENCES trips ON DELETE CASCADE,
       sequence integer NOT NULL,
       sender_role text NOT NULL CHECK (sender_role IN ('explorer', 'guide', 'system')),
-      client_id uuid NOT NULL,
+      client_id text NOT NULL,
       body text NOT NULL,
       sent_at timestamptz NOT NULL,
       UNIQUE (trip_id, sequence),

@@ -5,7 +5,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     CREATE TABLE photos (
       id uuid PRIMARY KEY,
       trip_id uuid NOT NULL REFERENCES trips ON DELETE CASCADE,
-      client_id uuid NOT NULL,
+      client_id text NOT NULL,
       taken_at timestamptz NOT NULL,
       watermarked boolean NOT NULL,
       width integer NOT NULL,

@@ -56,7 +56,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     })
     .openapi('ChatMessageFrame'),
   tripFrameSchema
-    .extend({ type: z.literal('chat.ack'), clientId: uuidSchema, message: messageSchema })
+    .extend({ type: z.literal('chat.ack'), clientId: z.string(), message: messageSchema })
     .openapi('ChatAckFrame'),
   frameSchema
     .extend({ type: z.literal('emergency.status'), alert: alertSchema })

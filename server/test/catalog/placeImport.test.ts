@@ -119,7 +119,7 @@ describe('mappings', () => {
     [{ rating: 7 }, 'feature 1: rating 7 is invalid'],
     [{ trailMiles: '3 km' }, 'feature 1: trailMiles "3 km" is invalid'],
     [{ activities: 'golf' }, 'feature 1: activities ["golf"] is invalid'],
-    [{ photos: 'http://example.com/a.jpg' }, 'expected an https URL'],
+    [{ photos: 'http://example.com/a.jpg' }, 'must be an https URL'],
     [{ name: 'x'.repeat(201) }, '200 characters'],
   ])('fails on an invalid value (%#)', async (fields, expectedMessage) => {
     await expect(importPlace(fields)).rejects.toThrow(expectedMessage);

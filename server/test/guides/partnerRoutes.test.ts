@@ -55,6 +55,7 @@ it.each<[string, GuideOverrides]>([
   ['baseRateCents', { baseRateCents: 0 }],
   ['photoUrl', { photoUrl: 'http://example.com/maya.jpg' }],
   ['photoUrl', { photoUrl: '//example.com/maya.jpg' }],
+  ['photoUrl', { photoUrl: '/\\example.com/maya.jpg' }],
   ['referralCode', { referralCode: ' ' }],
   ['rating', { rating: 4.5, ratingCount: 0 }],
   ['lon', { lon: null }],

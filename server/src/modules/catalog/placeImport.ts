@@ -2,6 +2,7 @@ import { find as findTimeZones } from 'geo-tz/all';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
+import { photoUrlSchema } from '../../http/fieldSchemas.js';
 import { getNameWords } from '../places/nameRules.js';
 import { PLACE_KINDS, type PlaceKind } from '../places/tables.js';
 import { METERS_PER_MILE } from '../routing/distance.js';
@@ -42,11 +43,6 @@ const PLACE_COLUMNS = [
   'land_unit_id',
   'land_type',
 ];
-
-const photoUrlSchema = z
-  .string()
-  .max(2000)
-  .regex(/^(https:\/\/|\/)[^/\\]/, 'expected an https URL or a path on this server');
 
 export async function importPlaces(context: ImportContext): Promise<ImportCounts> {
   const rowCount = await stagePlaces(context);

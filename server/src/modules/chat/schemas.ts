@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
+import { clientIdSchema } from '../../http/fieldSchemas.js';
 import { createCursorSchema, createListSchema } from '../../http/pagination.js';
 import {
   createNumericParamSchema,
@@ -14,7 +15,7 @@ const MAX_BODY_CODE_POINTS = 1000;
 const sequenceSchema = z.int32().min(0);
 
 export const messageInputSchema = z
-  .object({ clientId: uuidSchema, body: createTextSchema({ max: MAX_BODY_CODE_POINTS }) })
+  .object({ clientId: clientIdSchema, body: createTextSchema({ max: MAX_BODY_CODE_POINTS }) })
   .openapi('MessageInput');
 
 export type MessageInput = z.infer<typeof messageInputSchema>;
@@ -25,7 +26,7 @@ export const messageSchema = z
     tripId: uuidSchema,
     sequence: sequenceSchema.describe("Counts the trip's messages from 1, without gaps."),
     senderRole: z.enum(SENDER_ROLES),
-    clientId: uuidSchema,
+    clientId: z.string(),
     body: z.string(),
     sentAt: instantSchema,
   })

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
 import { checkCoordinatePair, positionQuerySchema } from '../../http/coordinateSchemas.js';
+import { createDefaultedSchema, photoUrlSchema } from '../../http/fieldSchemas.js';
 import { createCursorSchema, createListSchema, limitParamSchema } from '../../http/pagination.js';
 import {
   createTextSchema,
@@ -56,11 +57,8 @@ export type NearbyGuidesQuery = z.infer<typeof nearbyGuidesQuerySchema>;
 export const guideInputSchema = z
   .object({
     name: createTextSchema({ max: 100 }),
-    bio: createTextSchema({ min: 0, max: 2000 }).default(''),
-    photoUrl: createTextSchema({ max: 2000 })
-      .regex(/^(https:\/\/|\/)[^/\s]\S*$/, 'must be an https URL or an absolute path')
-      .nullable()
-      .default(null),
+    bio: createDefaultedSchema(createTextSchema({ min: 0, max: 2000 }), ''),
+    photoUrl: photoUrlSchema.nullable().default(null),
     tier: tierSchema,
     activities: z.array(activityKeySchema).min(1).max(100),
     backgroundCheck: z.enum(BACKGROUND_CHECK_RESULTS),

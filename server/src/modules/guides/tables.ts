@@ -1,4 +1,4 @@
-import type { Generated, Selectable } from 'kysely';
+import type { Generated } from 'kysely';
 
 export const BACKGROUND_CHECK_RESULTS = ['pending', 'passed', 'failed'] as const;
 
@@ -29,8 +29,6 @@ interface FavoriteTable {
   guideId: string;
   createdAt: Date;
 }
-
-export type GuideRow = Selectable<GuideTable>;
 
 export interface GuideTables {
   guides: GuideTable;

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
-import { uuidSchema } from '../../http/schemas.js';
+import { clientIdSchema } from '../../http/fieldSchemas.js';
 import { MAX_TIP_CENTS, MIN_TIP_CENTS } from './tipRules.js';
 
 export const cardSetupSchema = z
@@ -15,7 +15,7 @@ export const cardSetupSchema = z
 
 export const tipRequestSchema = z
   .object({
-    clientId: uuidSchema,
+    clientId: clientIdSchema,
     amountCents: z
       .int()
       .refine((amountCents) => amountCents >= MIN_TIP_CENTS && amountCents <= MAX_TIP_CENTS, {

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
+import { clientIdSchema } from '../../http/fieldSchemas.js';
 import { createCursorSchema, createListSchema, limitParamSchema } from '../../http/pagination.js';
 import { instantInputSchema, instantSchema, uuidSchema } from '../../http/schemas.js';
 
@@ -9,7 +10,7 @@ export const photoSchema = z
   .object({
     id: z.uuid(),
     tripId: z.uuid(),
-    clientId: z.uuid(),
+    clientId: z.string(),
     url: z.string().describe("A path on this server, which needs the owner's token."),
     thumbnailUrl: z.string(),
     takenAt: instantSchema,
@@ -27,7 +28,7 @@ export const photoListQuerySchema = z.object({
 });
 
 export const photoUploadSchema = z.object({
-  clientId: uuidSchema,
+  clientId: clientIdSchema,
   takenAt: instantInputSchema,
   watermarked: z.enum(['true', 'false']).default('true'),
   file: z.file().openapi({ type: 'string', format: 'binary', description: 'JPEG, PNG or WebP.' }),

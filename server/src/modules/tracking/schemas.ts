@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
+import { createDefaultedSchema } from '../../http/fieldSchemas.js';
 import {
   instantInputSchema,
   instantSchema,
@@ -7,6 +8,7 @@ import {
   longitudeSchema,
 } from '../../http/schemas.js';
 import { guideIdSchema } from '../guides/schemas.js';
+import { UNKNOWN_SPEED_MPS } from './eta.js';
 
 const MAX_POINT_COUNT = 1000;
 
@@ -17,7 +19,7 @@ const guidePointSchema = z
     guideId: guideIdSchema,
     lat: latitudeSchema,
     lon: longitudeSchema,
-    speedMps: speedSchema,
+    speedMps: createDefaultedSchema(speedSchema, UNKNOWN_SPEED_MPS),
     at: instantInputSchema,
   })
   .openapi('GuidePoint');

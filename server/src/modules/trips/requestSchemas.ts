@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
 import { checkCoordinatePair } from '../../http/coordinateSchemas.js';
+import { clientIdSchema, createDefaultedSchema } from '../../http/fieldSchemas.js';
 import { createCursorSchema, limitParamSchema } from '../../http/pagination.js';
 import {
   createTextSchema,
@@ -26,7 +27,7 @@ const tripFormSchema = z
       .describe('From 1 to 72 hours ahead. Absent for Now.'),
     referralCode: referralCodeSchema.nullish(),
     requestedGuideId: guideIdSchema.nullish(),
-    acceptHigherTier: z.boolean().optional(),
+    acceptHigherTier: createDefaultedSchema(z.boolean(), false),
     maxRateCents: z.int32().min(0).nullish().describe('The hourly limit for higher-tier guides.'),
     notes: createTextSchema({ min: 0, max: 1000 }).nullish(),
     lat: latitudeSchema.nullish().describe('Where the explorer is. It is checked and not stored.'),
@@ -42,14 +43,17 @@ const tripFormSchema = z
 export type TripForm = z.infer<typeof tripFormSchema>;
 
 export const tripRequestSchema = tripFormSchema
-  .safeExtend({ clientId: uuidSchema })
+  .safeExtend({ clientId: clientIdSchema })
   .openapi('TripRequest');
 
 export type TripRequest = z.infer<typeof tripRequestSchema>;
 
 export const estimateRequestSchema = tripFormSchema
   .safeExtend({
-    durationMinutes: z.int().min(1).max(MAX_DURATION_MINUTES).default(DEFAULT_DURATION_MINUTES),
+    durationMinutes: createDefaultedSchema(
+      z.int().min(1).max(MAX_DURATION_MINUTES),
+      DEFAULT_DURATION_MINUTES,
+    ),
   })
   .openapi('TripEstimateRequest');
 
@@ -68,7 +72,9 @@ export type TripListQuery = z.infer<typeof tripListQuerySchema>;
 
 export const cancelRequestSchema = z
   .object({
-    expectedFeeCents: z.int32().min(0).default(0).describe('The fee that the explorer has seen.'),
+    expectedFeeCents: createDefaultedSchema(z.int32().min(0), 0).describe(
+      'The fee that the explorer has seen.',
+    ),
   })
   .openapi('CancelRequest');
 

@@ -37,7 +37,7 @@ const runningFareSchema = z
 export const tripSchema = z
   .object({
     id: uuidSchema,
-    clientId: uuidSchema,
+    clientId: z.string(),
     userId: uuidSchema,
     version: z.int().describe('Increases with every change except a guide location.'),
     serverTime: instantSchema,

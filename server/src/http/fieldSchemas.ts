@@ -1,0 +1,23 @@
+import type { z } from '@hono/zod-openapi';
+
+import { createTextSchema } from './schemas.js';
+
+/** An idempotency key that the client chooses. It need not be a UUID, and keeps its letter case. */
+export const clientIdSchema = createTextSchema({ max: 100 });
+
+/** Refuses `//host` and `/\host`, which a URL parser resolves to another server. */
+export const photoUrlSchema = createTextSchema({ max: 2000 }).regex(
+  /^(https:\/\/|\/)[^/\\\s]/,
+  'must be an https URL or a path on this server',
+);
+
+/** Like `schema.default`, which does not apply to null. */
+export function createDefaultedSchema<Value>(
+  schema: z.ZodType<Value>,
+  defaultValue: Value,
+): z.ZodType<Value> {
+  return schema
+    .nullish()
+    .transform((value) => value ?? defaultValue)
+    .meta({ default: defaultValue });
+}
