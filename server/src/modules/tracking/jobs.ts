@@ -2,5 +2,5 @@ import type { Job } from '../../worker.js';
 import { rerouteDueTrips } from './rerouting.js';
 
 export const trackingJobs: Job[] = [
-  { name: 'reroute-trips', intervalMs: 500, run: rerouteDueTrips },
+  { name: 'rerouteDueTrips', intervalMs: 500, run: rerouteDueTrips },
 ];
