@@ -1,9 +1,12 @@
-import type { z } from '@hono/zod-openapi';
+import { z } from '@hono/zod-openapi';
 
 import { createTextSchema } from './schemas.js';
 
 /** An idempotency key that the client chooses. It need not be a UUID, and keeps its letter case. */
 export const clientIdSchema = createTextSchema({ max: 100 });
+
+/** Fits an `integer` column. `z.int32()` would be documented as `number` in the OpenAPI file. */
+export const nonNegativeIntegerSchema = z.int().min(0).max(2_147_483_647);
 
 /** Refuses `//host` and `/\host`, which a URL parser resolves to another server. */
 export const photoUrlSchema = createTextSchema({ max: 2000 }).regex(

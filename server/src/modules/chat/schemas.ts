@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
-import { clientIdSchema } from '../../http/fieldSchemas.js';
+import { clientIdSchema, nonNegativeIntegerSchema } from '../../http/fieldSchemas.js';
 import { createCursorSchema, createListSchema } from '../../http/pagination.js';
 import {
   createNumericParamSchema,
@@ -12,7 +12,7 @@ import { SENDER_ROLES } from './tables.js';
 
 const MAX_BODY_CODE_POINTS = 1000;
 
-const sequenceSchema = z.int32().min(0);
+const sequenceSchema = nonNegativeIntegerSchema;
 
 export const messageInputSchema = z
   .object({ clientId: clientIdSchema, body: createTextSchema({ max: MAX_BODY_CODE_POINTS }) })

@@ -1,7 +1,11 @@
 import { z } from '@hono/zod-openapi';
 
 import { checkCoordinatePair } from '../../http/coordinateSchemas.js';
-import { clientIdSchema, createDefaultedSchema } from '../../http/fieldSchemas.js';
+import {
+  clientIdSchema,
+  createDefaultedSchema,
+  nonNegativeIntegerSchema,
+} from '../../http/fieldSchemas.js';
 import { createCursorSchema, limitParamSchema } from '../../http/pagination.js';
 import {
   createTextSchema,
@@ -28,7 +32,9 @@ const tripFormSchema = z
     referralCode: referralCodeSchema.nullish(),
     requestedGuideId: guideIdSchema.nullish(),
     acceptHigherTier: createDefaultedSchema(z.boolean(), false),
-    maxRateCents: z.int32().min(0).nullish().describe('The hourly limit for higher-tier guides.'),
+    maxRateCents: nonNegativeIntegerSchema
+      .nullish()
+      .describe('The hourly limit for higher-tier guides.'),
     notes: createTextSchema({ min: 0, max: 1000 }).nullish(),
     lat: latitudeSchema.nullish().describe('Where the explorer is. It is checked and not stored.'),
     lon: longitudeSchema.nullish(),
@@ -72,7 +78,7 @@ export type TripListQuery = z.infer<typeof tripListQuerySchema>;
 
 export const cancelRequestSchema = z
   .object({
-    expectedFeeCents: createDefaultedSchema(z.int32().min(0), 0).describe(
+    expectedFeeCents: createDefaultedSchema(nonNegativeIntegerSchema, 0).describe(
       'The fee that the explorer has seen.',
     ),
   })
