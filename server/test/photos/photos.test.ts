@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { expect, it } from 'vitest';
 
 import { MAX_UPLOAD_BYTES } from '../../src/middleware/bodyLimit.js';
+import { MAX_PHOTOS_PER_TRIP } from '../../src/modules/photos/service.js';
 import { createImage, listPhotoFiles, postPhoto } from '../support/photoFixture.js';
 import { setUpTestApp } from '../support/testApp.js';
 import { createTripFixture } from '../support/tripFixture.js';
@@ -70,6 +71,24 @@ it('refuses more than 20 MB', async () => {
   const response = await postPhoto(app, completedTrip, { bytes: Buffer.alloc(MAX_UPLOAD_BYTES) });
 
   expect(response.body).toMatchObject({ status: 413, code: 'body_too_large' });
+});
+
+it('refuses a photo beyond the limit of a trip', async () => {
+  const trip = await createTripFixture(app);
+  const rows = Array.from({ length: MAX_PHOTOS_PER_TRIP }, () => ({
+    id: randomUUID(),
+    tripId: trip.id,
+    clientId: randomUUID(),
+    takenAt: app.clock.now(),
+    watermarked: true,
+    width: 400,
+    height: 300,
+  }));
+  await app.db.insertInto('photos').values(rows).execute();
+
+  const response = await postPhoto(app, trip);
+
+  expect(response.body).toMatchObject({ status: 409, code: 'photo_limit_reached' });
 });
 
 it('stores one photo for simultaneous uploads with the same clientId', async () => {
