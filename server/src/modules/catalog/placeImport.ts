@@ -2,7 +2,7 @@ import { find as findTimeZones } from 'geo-tz/all';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { photoUrlSchema } from '../../http/fieldSchemas.js';
+import { photoUrlSchema } from '../../http/schemas.js';
 import { getNameWords } from '../places/nameRules.js';
 import { PLACE_KINDS, type PlaceKind } from '../places/tables.js';
 import { METERS_PER_MILE } from '../routing/distance.js';

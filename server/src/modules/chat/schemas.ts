@@ -1,11 +1,12 @@
 import { z } from '@hono/zod-openapi';
 
-import { clientIdSchema, nonNegativeIntegerSchema } from '../../http/fieldSchemas.js';
 import { createCursorSchema, createListSchema } from '../../http/pagination.js';
 import {
+  clientIdSchema,
   createNumericParamSchema,
   createTextSchema,
   instantSchema,
+  nonNegativeIntegerSchema,
   uuidSchema,
 } from '../../http/schemas.js';
 import { SENDER_ROLES } from './tables.js';

@@ -1,12 +1,13 @@
 import { z } from '@hono/zod-openapi';
 
 import { checkCoordinatePair, positionQuerySchema } from '../../http/coordinateSchemas.js';
-import { createDefaultedSchema, photoUrlSchema } from '../../http/fieldSchemas.js';
 import { createCursorSchema, createListSchema, limitParamSchema } from '../../http/pagination.js';
 import {
+  createDefaultedSchema,
   createTextSchema,
   latitudeSchema,
   longitudeSchema,
+  photoUrlSchema,
   tierSchema,
 } from '../../http/schemas.js';
 import { activityParamSchema } from '../places/parameters.js';

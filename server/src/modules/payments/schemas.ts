@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 
-import { clientIdSchema } from '../../http/fieldSchemas.js';
+import { clientIdSchema } from '../../http/schemas.js';
 import { MAX_TIP_CENTS, MIN_TIP_CENTS } from './tipRules.js';
 
 export const cardSetupSchema = z

@@ -1,8 +1,12 @@
 import { z } from '@hono/zod-openapi';
 
-import { clientIdSchema } from '../../http/fieldSchemas.js';
 import { createCursorSchema, createListSchema, limitParamSchema } from '../../http/pagination.js';
-import { instantInputSchema, instantSchema, uuidSchema } from '../../http/schemas.js';
+import {
+  clientIdSchema,
+  instantInputSchema,
+  instantSchema,
+  uuidSchema,
+} from '../../http/schemas.js';
 
 export const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
 

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 
-import { createDefaultedSchema } from '../../http/fieldSchemas.js';
 import {
+  createDefaultedSchema,
   instantInputSchema,
   instantSchema,
   latitudeSchema,

@@ -1,17 +1,15 @@
 import { z } from '@hono/zod-openapi';
 
 import { checkCoordinatePair } from '../../http/coordinateSchemas.js';
+import { createCursorSchema, limitParamSchema } from '../../http/pagination.js';
 import {
   clientIdSchema,
   createDefaultedSchema,
-  nonNegativeIntegerSchema,
-} from '../../http/fieldSchemas.js';
-import { createCursorSchema, limitParamSchema } from '../../http/pagination.js';
-import {
   createTextSchema,
   instantInputSchema,
   latitudeSchema,
   longitudeSchema,
+  nonNegativeIntegerSchema,
   uuidSchema,
 } from '../../http/schemas.js';
 import { guideIdSchema, referralCodeSchema } from '../guides/schemas.js';
