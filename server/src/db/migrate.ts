@@ -59,7 +59,7 @@ export async function assertDatabaseMigrated(db: Database): Promise<void> {
   const migrations = await createMigrator(db).getMigrations();
   if (migrations.some((migration) => !migration.executedAt)) {
     throw new SetupError(
-      'The database has pending migrations. In server/, run `npm run build && npm run migrate`.',
+      'The database has pending migrations. Run `npm run migrate --prefix server`.',
     );
   }
 }
