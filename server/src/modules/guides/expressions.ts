@@ -36,9 +36,10 @@ export function buildIsWithin(origin: Geography, radiusMi: number): RawBuilder<b
   return sql`ST_DWithin(guides.location, ${origin}::geography, ${radiusM}, false)`;
 }
 
-export const isOnTrip = sql<boolean>`EXISTS (
-  SELECT FROM trips
+/** Not EXISTS, for which the planner reads every assigned trip into a hash table. */
+export const isOnTrip = sql<boolean>`coalesce((
+  SELECT true FROM trips
   WHERE trips.guide_id = guides.id AND trips.status IN (${sql.join(ASSIGNED_STATUSES.map(sql.lit))})
-)`;
+), false)`;
 
 export const roundedRating = sql<number>`round(guides.rating::numeric, 2)`;

@@ -64,10 +64,16 @@ function buildIneligibilityReason(
   END`;
 }
 
-/** Selects the guides within the search radius, and the referral and chosen guides at any distance. */
+/**
+ * Selects the guides within the search radius, and the referral and chosen guides at any distance.
+ * Two cheap conditions of the eligibility rule are repeated, so that they precede the distance.
+ */
 function selectConsideredGuides(db: Database, criteria: SqlOperands<MatchCriteria>): GuideQuery {
   const isInRadius = buildIsWithin(criteria.placeLocation, SEARCH_RADIUS_MI);
-  return db.selectFrom('guides').where((eb) => eb.or([isInRadius, buildIsPreferred(criteria)]));
+  return db
+    .selectFrom('guides')
+    .where(sql<boolean>`guides.is_available AND ${criteria.activity} = ANY (guides.activities)`)
+    .where((eb) => eb.or([isInRadius, buildIsPreferred(criteria)]));
 }
 
 export function selectEligibleGuides(
