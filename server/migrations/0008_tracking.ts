@@ -19,7 +19,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       guide_id text NOT NULL UNIQUE,
       route_id uuid NOT NULL UNIQUE REFERENCES trip_routes ON DELETE CASCADE,
       guide_location json NOT NULL,
-      speed_samples json NOT NULL,
+      speed_history json NOT NULL,
       is_off_route boolean NOT NULL DEFAULT false,
       next_reroute_at timestamptz
     ) WITH (fillfactor = 40);

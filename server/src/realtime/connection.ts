@@ -41,7 +41,7 @@ export class Connection {
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
       this.socket.terminate();
     } else {
-      this.socket.send(JSON.stringify({ ...frame, serverTime: this.clock.now().toISOString() }));
+      this.socket.send(JSON.stringify({ serverTime: this.clock.now().toISOString(), ...frame }));
     }
   }
 

@@ -17,6 +17,10 @@ export class EventDispatcher {
   ) {}
 
   dispatchEvent(event: ContentEvent): void {
+    // Most events are locations for the sockets of other instances.
+    if (event.type === 'location' && this.connections.listByOwner(event.userId).length === 0) {
+      return;
+    }
     if (event.type === 'trip') {
       this.lastQueuedTripEvents.set(event.tripId, event);
     }

@@ -44,7 +44,7 @@ async function listMessagesForGuide(db: Database, event: ChatEvent): Promise<Mes
   if (!message) {
     return [];
   }
-  if (!event.isAcceptance) {
+  if (!event.isAcceptance || message.sequence === 1) {
     return [message];
   }
   const afterSequence = message.sequence - MESSAGE_PAGE_SIZE;

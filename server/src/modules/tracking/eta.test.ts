@@ -2,14 +2,15 @@ import { describe, expect, it } from 'vitest';
 
 import { SECOND_MS } from '../../clock.js';
 import { METERS_PER_MILE } from '../routing/distance.js';
-import { appendSpeedSample, calculateEtaSeconds, type SpeedSample } from './eta.js';
+import { calculateEtaSeconds, createSpeedHistory, recordSpeed } from './eta.js';
 
 /** Returns the ETA for ten miles after one point every 5 s at each of `speedsMps`. */
 function calculateTenMileEta(...speedsMps: number[]) {
-  const samples = speedsMps
-    .map((speedMps, index): SpeedSample => [index * 5 * SECOND_MS, speedMps])
-    .reduce(appendSpeedSample, []);
-  return calculateEtaSeconds(10 * METERS_PER_MILE, samples);
+  const history = speedsMps.reduce(
+    (previous, speedMps, index) => recordSpeed(previous, index * 5 * SECOND_MS, speedMps),
+    createSpeedHistory(null),
+  );
+  return calculateEtaSeconds(10 * METERS_PER_MILE, history);
 }
 
 describe('calculateEtaSeconds', () => {

@@ -10,27 +10,39 @@ const MAX_VALID_SPEED_MPS = 100;
 const MIN_MOVING_SPEED_MPS = 1;
 const FALLBACK_SPEED_MPS = convertMphToMps(35);
 
-export type SpeedSample = [atMs: number, speedMps: number];
-
-/** Appends the newest sample and removes those that are no longer recent. */
-export function appendSpeedSample(samples: SpeedSample[], newSample: SpeedSample): SpeedSample[] {
-  const [newestAtMs] = newSample;
-  return [...samples, newSample]
-    .filter(([atMs]) => newestAtMs - atMs <= RECENT_SPEED_WINDOW_MS)
-    .slice(-MAX_SAMPLE_COUNT);
+/** The recent valid speeds, oldest first. Flat arrays of small numbers keep its JSON cheap. */
+export interface SpeedHistory {
+  lastPointAtMs: number | null;
+  /** The age of each speed at the last point. */
+  agesMs: number[];
+  speedsMps: number[];
 }
 
-/** Returns the mean of the valid speeds, or 0 when there is none. */
-function calculateMeanSpeedMps(samples: SpeedSample[]): number {
-  const validSpeeds = samples
-    .map(([, speedMps]) => speedMps)
-    .filter((speedMps) => speedMps >= 0 && speedMps <= MAX_VALID_SPEED_MPS);
-  const speedSum = validSpeeds.reduce((sum, speedMps) => sum + speedMps, 0);
-  return validSpeeds.length > 0 ? speedSum / validSpeeds.length : 0;
+export function createSpeedHistory(lastPointAt: Date | null): SpeedHistory {
+  return { lastPointAtMs: lastPointAt?.getTime() ?? null, agesMs: [], speedsMps: [] };
 }
 
-export function calculateEtaSeconds(distanceM: number, recentSamples: SpeedSample[]): number {
-  const meanSpeedMps = calculateMeanSpeedMps(recentSamples);
+/** Adds the speed of the newest point, if it is valid, and removes those that are no longer recent. */
+export function recordSpeed(history: SpeedHistory, atMs: number, speedMps: number): SpeedHistory {
+  const elapsedMs = atMs - (history.lastPointAtMs ?? atMs);
+  const agesMs = history.agesMs.map((ageMs) => ageMs + elapsedMs);
+  const speedsMps = history.speedsMps.slice();
+  if (speedMps >= 0 && speedMps <= MAX_VALID_SPEED_MPS) {
+    agesMs.push(0);
+    speedsMps.push(speedMps);
+  }
+  const expiredCount = agesMs.findLastIndex((ageMs) => ageMs > RECENT_SPEED_WINDOW_MS) + 1;
+  const startIndex = Math.max(expiredCount, agesMs.length - MAX_SAMPLE_COUNT);
+  return {
+    lastPointAtMs: atMs,
+    agesMs: agesMs.slice(startIndex),
+    speedsMps: speedsMps.slice(startIndex),
+  };
+}
+
+export function calculateEtaSeconds(distanceM: number, { speedsMps }: SpeedHistory): number {
+  const speedSum = speedsMps.reduce((sum, speedMps) => sum + speedMps, 0);
+  const meanSpeedMps = speedsMps.length > 0 ? speedSum / speedsMps.length : 0;
   const speedMps = meanSpeedMps < MIN_MOVING_SPEED_MPS ? FALLBACK_SPEED_MPS : meanSpeedMps;
   return Math.round(distanceM / speedMps);
 }

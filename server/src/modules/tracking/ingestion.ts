@@ -48,7 +48,7 @@ async function trackPoints(
       continue;
     }
     const { tripId, userId } = trip;
-    const state = applyPoint(route, (newStates.get(tripId) ?? trip).speedSamples, point);
+    const state = applyPoint(route, (newStates.get(tripId) ?? trip).speedHistory, point);
     if (state) {
       newStates.set(tripId, { tripId, ...state });
       events.push({ type: 'location', tripId, userId, guideLocation: state.guideLocation });
@@ -80,6 +80,7 @@ export function createPointIngester({ db, clock }: Dependencies): WriteItems<Gui
     const points = reportedPoints
       .filter((point) => isPlausiblePoint(point, now))
       .sort((first, second) => first.at.getTime() - second.at.getTime());
-    await Promise.all([writeTracking(points), writePositions(points)]);
+    await writeTracking(points);
+    await writePositions(points);
   };
 }

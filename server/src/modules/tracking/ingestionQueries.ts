@@ -9,7 +9,7 @@ import type { TripTrackingRow } from './tables.js';
 
 export type TrackedTrip = Pick<
   TripTrackingRow,
-  'tripId' | 'userId' | 'guideId' | 'routeId' | 'speedSamples'
+  'tripId' | 'userId' | 'guideId' | 'routeId' | 'speedHistory'
 >;
 
 /** Commits without waiting for the disk. A database crash can lose a point; the next replaces it. */
@@ -29,7 +29,7 @@ export function lockTrackedTrips(
 ): Promise<TrackedTrip[]> {
   return transaction
     .selectFrom('tripTracking')
-    .select(['tripId', 'userId', 'guideId', 'routeId', 'speedSamples'])
+    .select(['tripId', 'userId', 'guideId', 'routeId', 'speedHistory'])
     .where((eb) => eb('guideId', '=', eb.fn.any(eb.val(guideIds))))
     .orderBy('guideId')
     .forNoKeyUpdate()
@@ -42,9 +42,9 @@ export async function updateTrackingStates(
 ): Promise<void> {
   await sql`
     UPDATE trip_tracking
-    SET guide_location = "guideLocation", speed_samples = "speedSamples", is_off_route = "isOffRoute"
+    SET guide_location = "guideLocation", speed_history = "speedHistory", is_off_route = "isOffRoute"
     FROM json_to_recordset(${JSON.stringify(states)})
-      AS states ("tripId" uuid, "guideLocation" json, "speedSamples" json, "isOffRoute" boolean)
+      AS states ("tripId" uuid, "guideLocation" json, "speedHistory" json, "isOffRoute" boolean)
     WHERE trip_id = "tripId"
   `.execute(transaction);
 }
@@ -56,13 +56,9 @@ export async function updateGuidePositions(
 ): Promise<void> {
   await sql`
     WITH newest_points AS (
-      SELECT DISTINCT ON (guide_id) *
-      FROM unnest(
-        ${points.map((point) => point.guideId)}::text[],
-        ${points.map((point) => point.lat)}::float8[],
-        ${points.map((point) => point.lon)}::float8[],
-        ${points.map((point) => point.at.toISOString())}::timestamptz[]
-      ) AS points (guide_id, lat, lon, at)
+      SELECT DISTINCT ON (guide_id) "guideId" AS guide_id, lat, lon, at
+      FROM json_to_recordset(${JSON.stringify(points)})
+        AS points ("guideId" text, lat float8, lon float8, at timestamptz)
       ORDER BY guide_id, at DESC
     ), moves AS (
       SELECT newest_points.*

@@ -3,7 +3,7 @@ import type { Coordinates } from '../routing/distance.js';
 import { findRoute } from '../routing/service.js';
 import { isTerminalStatus } from '../trips/status.js';
 import type { TripRow } from '../trips/tables.js';
-import { UNKNOWN_SPEED_MPS } from './eta.js';
+import { createSpeedHistory, UNKNOWN_SPEED_MPS } from './eta.js';
 import { calculateTrackingState } from './pointRules.js';
 import { insertTripRoute } from './queries.js';
 import { measureRoute } from './routeProgress.js';
@@ -24,9 +24,8 @@ async function startTracking(
   const origin = { lat: guide.lat, lon: guide.lon };
   const route = await findRoute(transaction, origin, { lat: trip.placeLat, lon: trip.placeLon });
   const point = { ...origin, speedMps: UNKNOWN_SPEED_MPS, at: now.toISOString() };
-  const { guideLocation } = calculateTrackingState(measureRoute(route), point, []);
-  // The sample makes ingestion drop a point that is older than the guide's last one.
-  const speedSamples = guide.locatedAt ? [[guide.locatedAt.getTime(), UNKNOWN_SPEED_MPS]] : [];
+  const speedHistory = createSpeedHistory(guide.locatedAt);
+  const { guideLocation } = calculateTrackingState(measureRoute(route), point, speedHistory);
   await transaction
     .insertInto('tripTracking')
     .values({
@@ -35,7 +34,7 @@ async function startTracking(
       guideId: guide.id,
       routeId: await insertTripRoute(transaction, trip.id, route),
       guideLocation: JSON.stringify(guideLocation),
-      speedSamples: JSON.stringify(speedSamples),
+      speedHistory: JSON.stringify(speedHistory),
       nextRerouteAt: now,
     })
     .execute();

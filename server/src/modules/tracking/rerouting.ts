@@ -50,7 +50,7 @@ async function replaceRoute(
   const trip = await lockTrip(transaction, tripId);
   const tracking = await transaction
     .selectFrom('tripTracking')
-    .select(['guideLocation', 'speedSamples'])
+    .select(['guideLocation', 'speedHistory'])
     .where('routeId', '=', routeId)
     .forUpdate()
     .executeTakeFirst();
@@ -60,7 +60,7 @@ async function replaceRoute(
   const { guideLocation, isOffRoute } = calculateTrackingState(
     measureRoute(route),
     tracking.guideLocation,
-    tracking.speedSamples,
+    tracking.speedHistory,
   );
   await transaction
     .updateTable('tripTracking')

@@ -1,6 +1,6 @@
 import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
-import type { SpeedSample } from './eta.js';
+import type { SpeedHistory } from './eta.js';
 import type { GuideLocation, RouteGeometry } from './schemas.js';
 
 /** A row never changes, so an instance can cache it by `id`. Re-routing replaces the row. */
@@ -20,8 +20,7 @@ interface TripTrackingTable {
   guideId: string;
   routeId: string;
   guideLocation: JSONColumnType<GuideLocation>;
-  /** One sample for each recent point, oldest first. */
-  speedSamples: JSONColumnType<SpeedSample[]>;
+  speedHistory: JSONColumnType<SpeedHistory>;
   isOffRoute: Generated<boolean>;
   /** The earliest time of the next re-routing. Null once the guide has arrived. */
   nextRerouteAt: Date | null;
