@@ -89,7 +89,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       FOREIGN KEY (land_unit_id, land_type) REFERENCES land_units (id, type)
         MATCH FULL ON UPDATE CASCADE
     );
-    CREATE INDEX places_geometry_index ON places USING gist (geometry);
+    CREATE INDEX places_geometry_index ON places USING spgist (geometry);
     CREATE INDEX places_land_unit_id_index ON places (land_unit_id) WHERE land_unit_id IS NOT NULL;
     CREATE INDEX places_trail_geometry_index ON places USING gist (trail_geometry)
       WHERE trail_geometry IS NOT NULL;

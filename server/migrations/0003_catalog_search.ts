@@ -14,13 +14,14 @@ const searchIndexes = sql`
   CREATE FUNCTION get_cell_keys(lat double precision, lon double precision) RETURNS integer[]
   LANGUAGE plpgsql IMMUTABLE STRICT SET search_path FROM CURRENT AS $$
   DECLARE
-    max_level CONSTANT integer := 14;
+    max_level CONSTANT integer := 13;
     x integer := get_cell_x(lon, max_level);
     y integer := get_cell_y(lat, max_level);
     cell_keys integer[];
   BEGIN
-    FOR level IN 1..max_level LOOP
-      cell_keys[level] := get_cell_key(level, x >> (max_level - level), y >> (max_level - level));
+    FOR level IN 1..max_level BY 2 LOOP
+      cell_keys[(level + 1) / 2] :=
+        get_cell_key(level, x >> (max_level - level), y >> (max_level - level));
     END LOOP;
     RETURN cell_keys;
   END $$;
@@ -89,25 +90,25 @@ const countTriggers = sql`
     SELECT DISTINCT activities, coalesce(land_type, 'none') FROM changed_places
     ON CONFLICT DO NOTHING;
 
-    WITH leaf_counts AS MATERIALIZED (
-      SELECT get_cell_x(lon, max_level) AS x, get_cell_y(lat, max_level) AS y, facet.id AS facet_id,
-        count(*)::integer AS place_count, sum(place.id)::bigint AS place_id_sum,
-        sum(lat) AS lat_sum, sum(lon) AS lon_sum
+    WITH RECURSIVE counts (level, x, y, facet_id, place_count, place_id_sum, lat_sum, lon_sum) AS (
+      SELECT max_level, get_cell_x(lon, max_level), get_cell_y(lat, max_level), coalesce(facet.id, 0),
+        count(*)::integer, sum(place.id)::bigint, sum(lat), sum(lon)
       FROM changed_places AS place
       JOIN place_facets AS facet
         ON (facet.activities, facet.land_type) = (place.activities, coalesce(place.land_type, 'none'))
       WHERE deleted_at IS NULL
-      GROUP BY 1, 2, 3
+      GROUP BY 2, 3, ROLLUP (facet.id)
+      UNION ALL
+      SELECT level - 1, x / 2, y / 2, facet_id,
+        sum(place_count)::integer, sum(place_id_sum)::bigint, sum(lat_sum), sum(lon_sum)
+      FROM (SELECT * FROM counts WHERE level > 0) AS children
+      GROUP BY 2, 3, 4, 1
     )
     INSERT INTO place_cell_counts AS stored
-    SELECT level, level_counts.*
-    FROM generate_series(0, max_level) AS level, LATERAL (
-      SELECT x >> (max_level - level), y >> (max_level - level), coalesce(facet_id, 0),
-        sign * sum(place_count), sign * sum(place_id_sum), sign * sum(lat_sum), sign * sum(lon_sum)
-      FROM leaf_counts
-      GROUP BY 1, 2, ROLLUP (facet_id)
-      ORDER BY 1, 2
-    ) AS level_counts
+    SELECT level, x, y, facet_id,
+      sign * place_count, sign * place_id_sum, sign * lat_sum, sign * lon_sum
+    FROM counts
+    ORDER BY x, y
     ON CONFLICT (level, x, y, facet_id) DO UPDATE SET
       place_count = stored.place_count + excluded.place_count,
       place_id_sum = stored.place_id_sum + excluded.place_id_sum,

@@ -3,7 +3,7 @@
 
 import type { BoundingBox } from './boundingBox.js';
 
-/** The finest level in `place_cell_counts`. */
+/** The finest level in `place_cell_counts` and in the search index. */
 export const MAX_COUNTED_LEVEL = 13;
 
 export interface Cell {
@@ -22,7 +22,7 @@ export function getCellY(lat: number, level: number): number {
   return Math.floor(((lat + 90) / 360) * 2 ** level);
 }
 
-/** Returns the cell's key in the search index, which is unique across levels. */
+/** The key is unique across levels. */
 export function getCellKey({ level, x, y }: Cell): number {
   return 4 ** level + y * 2 ** level + x;
 }
@@ -36,4 +36,9 @@ export function getChildCells({ level, x, y }: Cell): Cell[] {
   return [0, 1].flatMap((row) =>
     [0, 1].map((column) => ({ level: level + 1, x: 2 * x + column, y: 2 * y + row })),
   );
+}
+
+/** The search index holds only the odd levels, so a cell of an even level is found by its children. */
+export function getIndexKeys(cell: Cell): number[] {
+  return (cell.level % 2 === 1 ? [cell] : getChildCells(cell)).map(getCellKey);
 }

@@ -70,13 +70,14 @@ export function getQueryTerms(query: string): string[] {
  * of each punctuated word, so that "Tip-Top" is found by both `tip top` and `tiptop`.
  */
 export function getNameWords(name: string): string[] {
-  const words = name
-    .split(/\s+/)
-    .map(splitWords)
-    .flatMap((parts) => (parts.length > 1 ? [...parts, parts.join('')] : parts))
-    .flatMap((word) => SYNONYM_GROUPS.find((group) => group.includes(word)) ?? word)
-    .concat(name.includes('&') ? ['and'] : []);
-  return [...new Set(words.map(truncateWord))];
+  const words = splitWords(name);
+  const punctuatedWords = name.split(/\s+/).filter((word) => /[^a-z0-9]/i.test(word));
+  const allWords = words.concat(
+    punctuatedWords.map((word) => splitWords(word).join('')).filter((word) => word !== ''),
+    ...SYNONYM_GROUPS.filter((group) => group.some((synonym) => words.includes(synonym))),
+    name.includes('&') ? ['and'] : [],
+  );
+  return [...new Set(allWords.map(truncateWord))];
 }
 
 /** Returns every string that is one deletion, transposition, substitution or insertion from `term`. */

@@ -11,7 +11,7 @@ import {
   createNameCondition,
   type PlaceFilters,
 } from './filterSql.js';
-import { type Cell, getCellKey, ROOT_CELL } from './grid.js';
+import { type Cell, getCellKey, getIndexKeys, MAX_COUNTED_LEVEL, ROOT_CELL } from './grid.js';
 import type { PrefixGroups } from './nameRules.js';
 
 /** A cell with fewer places is read whole. */
@@ -79,7 +79,7 @@ async function readPlaceCounts(
       sql<[cellKey: number, placeCount: number][] | null>`(
         SELECT to_json(array_agg(ARRAY[get_cell_key(level, x, y), place_count]))
         FROM place_cell_counts
-        WHERE facet_id = 0 AND place_count >= ${MIN_DENSE_PLACE_COUNT}
+        WHERE facet_id = 0 AND place_count >= ${MIN_DENSE_PLACE_COUNT} AND level < ${MAX_COUNTED_LEVEL}
       )`.as('denseCells'),
       sql<number>`(
         SELECT coalesce(sum(place_count), 0)
@@ -97,10 +97,9 @@ async function findMatchesInCells(
   cells: Cell[],
 ): Promise<Match[]> {
   const { origin, after = { distanceM: -1, id: 0 } } = search;
-  // The search index has no key for the root cell.
   const cellCondition = cells.includes(ROOT_CELL)
     ? sql`true`
-    : sql`get_cell_keys(lat, lon) && ${cells.map(getCellKey)}`;
+    : sql`get_cell_keys(lat, lon) && ${cells.flatMap(getIndexKeys)}`;
 
   // The haversine formula in plain arithmetic is several times faster than ST_DistanceSphere.
   const { rows } = await sql<Match>`
