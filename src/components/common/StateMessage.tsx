@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { landscapeColors } from '../../styles/brand';
 import { createStyleHook, useTheme } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
@@ -7,7 +7,6 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Landscape } from './Landscape';
-import { Column } from './Stack';
 
 interface StateMessageProps {
   icon: IconName;
@@ -21,7 +20,12 @@ export function StateMessage({ icon, title, message, action }: StateMessageProps
   const styles = useStyles();
   const { sky } = landscapeColors[useTheme().scheme];
   return (
-    <Column gap="sm" align="center" justify="center" style={styles.container}>
+    // Large text or the keyboard can leave less height than the message and its action need.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.artwork}>
         <View style={[styles.landscape, { backgroundColor: sky }]}>
           <Landscape />
@@ -37,12 +41,18 @@ export function StateMessage({ icon, title, message, action }: StateMessageProps
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
-    </Column>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  container: { flexGrow: 1, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
   artwork: { width: 156, height: 156, marginBottom: spacing.md },
   landscape: { flex: 1, overflow: 'hidden', paddingTop: spacing.xl, borderRadius: radii.pill },
   iconBadge: {
