@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import { createPositionFixture, createUserFixture } from '../../test/fixtures/userFixture';
 import { fillField, pressButton } from '../../test/interactions';
 import { renderScreen, restartApp } from '../../test/renderApp';
+
+enableFakeTimers();
 
 function renderProfile(options = {}) {
   return renderScreen('Tabs', { params: { screen: 'Profile' }, ...options });
@@ -87,4 +90,15 @@ it('says why the server refused the deletion', async () => {
   await pressButton('Delete forever');
 
   expect(await screen.findByText('Finish your trip first.')).toBeOnTheScreen();
+});
+
+it('disables "Keep my account" once the deletion is sent', async () => {
+  await renderProfile({ routes: { 'DELETE /me': () => new Promise(() => {}) } });
+  await pressButton('Delete account');
+
+  await pressButton('Delete forever');
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Keep my account' })).toBeDisabled(),
+  );
 });

@@ -43,7 +43,12 @@ export function ConfirmSheet({
         disabledReason={disabledReason}
         onPress={onConfirm}
       />
-      <Button label={dismissLabel} variant="outline" onPress={sheetProps.onClose} />
+      <Button
+        label={dismissLabel}
+        variant="outline"
+        isDisabled={isLoading}
+        onPress={sheetProps.onClose}
+      />
     </ModalSheet>
   );
 }

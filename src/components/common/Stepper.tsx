@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyleHook } from '../../styles/theme';
-import { radii, TOUCH_TARGET_SIZE } from '../../styles/tokens';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -69,5 +69,5 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.outline,
   },
   disabled: { opacity: 0.35 },
-  value: { minWidth: TOUCH_TARGET_SIZE },
+  value: { minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xs },
 }));

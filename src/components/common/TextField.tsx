@@ -37,6 +37,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.secondary}
+          // iOS scrolls the parent to the caret only when a multiline input does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           onFocus={(event) => {
             setIsFocused(true);
