@@ -33,7 +33,8 @@ function createStageCondition(stage: SessionStage): () => boolean {
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // The full-screen back swipe of iOS 26 would compete with maps and photo pagers.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   groups: {
     SignedOut: {
       if: createStageCondition('signedOut'),
@@ -73,7 +74,10 @@ export const RootStack = createNativeStackNavigator({
     },
     // Emergency stays open when the session expires underneath it.
     AnyStage: {
-      screens: { Emergency: { screen: EmergencyScreen, options: SLIDE_UP } },
+      screens: {
+        // A finger that drifts during the hold must not start a back swipe.
+        Emergency: { screen: EmergencyScreen, options: { ...SLIDE_UP, gestureEnabled: false } },
+      },
     },
   },
 });

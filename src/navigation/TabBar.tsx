@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const selectedName = state.routeNames[state.index];
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}>
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.xs) }]}>
       <ActiveTripBanner />
       <Row role="tablist">
         {TABS.map(({ name, icon, selectedIcon }) => {
