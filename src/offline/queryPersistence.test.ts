@@ -64,3 +64,20 @@ it('evicts the older query when both exceed the size limit', async () => {
   expect(await readAfterRestart(storage, 'older')).toBeUndefined();
   expect(await readAfterRestart(storage, 'newer')).toBe(largeData);
 });
+
+it('stores only the first page of an infinite query', async () => {
+  const storage = createFakeStorage();
+  const { queryClient } = await startCache(storage);
+
+  await queryClient.prefetchInfiniteQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ['trips'],
+    queryFn: ({ pageParam }) => `page ${pageParam}`,
+    initialPageParam: 1,
+    getNextPageParam: (_page, pages) => pages.length + 1,
+    pages: 3,
+  });
+  await jest.advanceTimersByTimeAsync(3 * WRITE_THROTTLE_MS);
+
+  expect(await readAfterRestart(storage, 'trips')).toEqual({ pages: ['page 1'], pageParams: [1] });
+});

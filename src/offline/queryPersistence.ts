@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient, QueryMeta } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient, QueryMeta } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '../services/storage';
 import { buildUserKey } from './storageKeys';
@@ -20,12 +20,23 @@ export const MAX_CACHE_CHARACTER_COUNT = 600_000;
 
 type DehydratedQuery = PersistedClient['clientState']['queries'][number];
 
-function truncateListData(query: DehydratedQuery): DehydratedQuery {
-  const { meta, state } = query;
-  if (typeof meta?.maxItemCount !== 'number' || !Array.isArray(state.data)) {
-    return query;
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function selectStoredData({ meta, state: { data } }: DehydratedQuery): unknown {
+  if (isInfiniteData(data)) {
+    // A refetch requests every restored page, one after another.
+    return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
   }
-  return { ...query, state: { ...state, data: state.data.slice(-meta.maxItemCount) } };
+  const maxItemCount = meta?.maxItemCount;
+  return typeof maxItemCount === 'number' && Array.isArray(data) ? data.slice(-maxItemCount) : data;
+}
+
+function toStoredQuery(query: DehydratedQuery): DehydratedQuery {
+  const data = selectStoredData(query);
+  // A failed refetch leaves an error beside the data, and errors do not survive JSON.
+  return { ...query, state: { ...query.state, data, status: 'success', error: null } };
 }
 
 /** Keeps the most recently updated queries that fit in `MAX_CACHE_CHARACTER_COUNT`. */
@@ -35,11 +46,10 @@ function serializeNewestQueries(client: PersistedClient): string {
   );
   const queries = [];
   let remainingCharacterCount = MAX_CACHE_CHARACTER_COUNT;
-  for (const query of newestFirst.map(truncateListData)) {
+  for (const query of newestFirst.map(toStoredQuery)) {
     const characterCount = JSON.stringify(query).length;
     if (characterCount <= remainingCharacterCount) {
-      // A failed refetch leaves an error beside the data, and errors do not survive JSON.
-      queries.push({ ...query, state: { ...query.state, status: 'success', error: null } });
+      queries.push(query);
       remainingCharacterCount -= characterCount;
     }
   }
