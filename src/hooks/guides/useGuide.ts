@@ -5,8 +5,9 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { hasErrorCode } from '../../lib/apiErrors';
 import { fetchGuide, type Guide, type GuidePage } from '../../lib/guides';
-import { useLocationStore } from '../../stores/locationStore';
+import { readPosition } from '../places/usePosition';
 import { useApi } from '../useApi';
 import { FAVORITE_GUIDES } from './useFavoriteGuides';
 import { NEARBY_GUIDES_KEY } from './useNearbyGuides';
@@ -27,7 +28,18 @@ export function useGuide(guideId: string): UseQueryResult<Guide> {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: ['guide', guideId],
-    queryFn: () => fetchGuide(api, guideId, useLocationStore.getState().position),
+    async queryFn(): Promise<Guide> {
+      try {
+        return await fetchGuide(api, guideId, readPosition());
+      } catch (error) {
+        const listedGuide = findListedGuide(queryClient, guideId);
+        // The server hides a guide whose background check no longer passes.
+        if (listedGuide && hasErrorCode(error, 'not_found')) {
+          return { ...listedGuide, backgroundCheck: null, isAvailable: false };
+        }
+        throw error;
+      }
+    },
     initialData: () => findListedGuide(queryClient, guideId),
     initialDataUpdatedAt: 0,
   });
