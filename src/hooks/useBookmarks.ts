@@ -8,7 +8,7 @@ import { useMemo } from 'react';
 import type { ApiClient } from '../lib/apiClient';
 import { getErrorMessage } from '../lib/apiErrors';
 import { showToast } from '../lib/toast';
-import { useSessionStore } from '../stores/sessionStore';
+import { isSessionUser } from '../stores/sessionUser';
 import { useApi } from './useApi';
 import { useUser } from './useUser';
 
@@ -72,7 +72,7 @@ export function useChangeBookmark<Item extends Bookmark>({
     mutationFn: ({ item, isSaved }: BookmarkChange<Item>) => sendChange(api, item.id, isSaved),
     async onSuccess(_result, change) {
       // A response that outlives sign-out must not change the next user's list.
-      if (useSessionStore.getState().session?.user.id !== userId) {
+      if (!isSessionUser(userId)) {
         return;
       }
       const state = queryClient.getQueryState(queryKey);

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import type { StoreApi } from 'zustand';
 import { buildUserKey, readJson } from '../offline/storageKeys';
 import { useServices } from '../services/appServices';
+import { isSessionUser } from '../stores/sessionUser';
 import { useUser } from './useUser';
 
 /** Keeps the user's `store` across restarts, and resets it on unmount. Mount it once per store. */
@@ -10,9 +11,10 @@ export function useStorePersistence<State extends object>(
   name: string,
 ): void {
   const { storage } = useServices();
-  const storageKey = buildUserKey(useUser().id, name);
+  const userId = useUser().id;
 
   useEffect(() => {
+    const storageKey = buildUserKey(userId, name);
     const initialState = store.getInitialState();
     let isMounted = true;
     void readJson<State>(storage, storageKey).then((storedState) => {
@@ -25,12 +27,15 @@ export function useStorePersistence<State extends object>(
       }
     });
     const unsubscribe = store.subscribe((state) => {
-      void storage.setItem(storageKey, JSON.stringify(state));
+      // Sign-out erases the storage before React runs this effect's cleanup.
+      if (isSessionUser(userId)) {
+        void storage.setItem(storageKey, JSON.stringify(state));
+      }
     });
     return () => {
       isMounted = false;
       unsubscribe();
       store.setState(initialState);
     };
-  }, [store, storage, storageKey]);
+  }, [store, name, storage, userId]);
 }

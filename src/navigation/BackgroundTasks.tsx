@@ -8,6 +8,7 @@ import { usePlaceSync } from '../hooks/places/usePlaceSync';
 import { useTripSync } from '../hooks/trips/useTripSync';
 import { useLocationTracking } from '../hooks/useLocationTracking';
 import { useStorePersistence } from '../hooks/useStorePersistence';
+import { useFinderHistoryStore } from '../stores/finderHistoryStore';
 import { useHikePlanStore } from '../stores/hikePlanStore';
 import { useSessionStage, useSessionStore } from '../stores/sessionStore';
 
@@ -24,6 +25,7 @@ function SignedInTasks(): null {
   useTripNotifications();
   usePhotoUploads();
   usePlaceSync();
+  useStorePersistence(useFinderHistoryStore, 'finderHistory');
   useStorePersistence(useHikePlanStore, 'hikePlans');
   return null;
 }

@@ -4,7 +4,7 @@ import type { Coordinates } from '../utils/coordinates';
 const MAX_RECENT_SEARCH_COUNT = 5;
 
 /** The part of the place finder's state that survives a restart. */
-export interface FinderHistory {
+interface FinderHistory {
   recentSearches: string[];
   lastSearchedPoint: Coordinates | null;
   isLocationPromptDismissed: boolean;

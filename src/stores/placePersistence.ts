@@ -2,18 +2,14 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { Place } from '../lib/places';
 import { SAVED_PLACES_KEY } from '../lib/savedPlaces';
 import { createListStorage, type ListStorage } from '../offline/listStorage';
-import { buildUserKey, readJson } from '../offline/storageKeys';
+import { buildUserKey } from '../offline/storageKeys';
 import type { Unsubscribe } from '../services/common';
 import type { KeyValueStorage } from '../services/storage';
-import { useFinderHistoryStore, type FinderHistory } from './finderHistoryStore';
 import { useFinderStore } from './finderStore';
 import { cacheListedPlaces, cacheOpenedPlaces, usePlaceCacheStore } from './placeCacheStore';
-import { useSessionStore } from './sessionStore';
+import { isSessionUser } from './sessionUser';
 
-/**
- * Restores the places and search history of `userId`, then stores each change. Stopping it resets
- * the stores for the next user.
- */
+/** Restores the places of `userId`, then stores each change. Stopping it resets the stores. */
 export function startPlacePersistence(
   storage: KeyValueStorage,
   queryClient: QueryClient,
@@ -22,14 +18,12 @@ export function startPlacePersistence(
   let isStopped = false;
   let subscriptions: Unsubscribe[] = [];
   // Sign-out erases the storage before React stops this persistence.
-  const isActive = (): boolean =>
-    !isStopped && useSessionStore.getState().session?.user.id === userId;
+  const isActive = (): boolean => !isStopped && isSessionUser(userId);
   const createPlaceStorage = (name: string): ListStorage<Place> =>
     createListStorage(storage, buildUserKey(userId, name), isActive);
   const savedStorage = createPlaceStorage('savedPlaces');
   const openedStorage = createPlaceStorage('openedPlaces');
   const listedStorage = createPlaceStorage('listedPlaces');
-  const historyKey = buildUserKey(userId, 'finderHistory');
 
   function writePlaces(): void {
     const { openedPlaces, listedPlaces } = usePlaceCacheStore.getState();
@@ -41,18 +35,11 @@ export function startPlacePersistence(
     void listedStorage.writeItems(listedPlaces);
   }
 
-  function writeHistory(history: FinderHistory): void {
-    if (isActive()) {
-      void storage.setItem(historyKey, JSON.stringify(history));
-    }
-  }
-
   void Promise.all([
     savedStorage.readItems(),
     openedStorage.readItems(),
     listedStorage.readItems(),
-    readJson<FinderHistory>(storage, historyKey).catch(() => null),
-  ]).then(([storedSaved, storedOpened, storedListed, history]) => {
+  ]).then(([storedSaved, storedOpened, storedListed]) => {
     if (!isActive()) {
       return;
     }
@@ -63,11 +50,9 @@ export function startPlacePersistence(
     if (storedSaved && !queryClient.getQueryData(SAVED_PLACES_KEY)) {
       queryClient.setQueryData(SAVED_PLACES_KEY, storedSaved, { updatedAt: 0 });
     }
-    useFinderHistoryStore.setState(history ?? {});
     subscriptions = [
       queryClient.getQueryCache().subscribe(writePlaces),
       usePlaceCacheStore.subscribe(writePlaces),
-      useFinderHistoryStore.subscribe(writeHistory),
     ];
     writePlaces();
   });
@@ -76,7 +61,6 @@ export function startPlacePersistence(
     isStopped = true;
     subscriptions.forEach((unsubscribe) => unsubscribe());
     usePlaceCacheStore.setState(usePlaceCacheStore.getInitialState());
-    useFinderHistoryStore.setState(useFinderHistoryStore.getInitialState());
     useFinderStore.setState(useFinderStore.getInitialState(), true);
   };
 }

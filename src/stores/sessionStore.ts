@@ -44,7 +44,7 @@ export function endSession(): void {
 
 export type SessionStage = 'signedOut' | 'needsDetails' | 'needsCard' | 'ready';
 
-export function getSessionStage(session: Session | null): SessionStage {
+function getSessionStage(session: Session | null): SessionStage {
   if (!session?.token) {
     return 'signedOut';
   }
