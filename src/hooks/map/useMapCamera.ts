@@ -1,8 +1,8 @@
 import { useImperativeHandle, useRef } from 'react';
 import type { Ref, RefObject } from 'react';
-import { Dimensions } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { MapViewHandle } from '../../services/mapView';
 import { calculateCamera, calculateVisibleBounds } from '../../utils/mapCamera';
 import type {
@@ -50,7 +50,7 @@ export function useMapCamera({
 }: MapCameraOptions): MapCameraController {
   const viewRef = useRef<MapViewHandle>(null);
   const targetRef = useRef(initialCamera);
-  const sizeRef = useRef<MapSize>(Dimensions.get('window'));
+  const sizeRef = useRef<MapSize>(useSafeAreaFrame());
   const reportedBboxRef = useRef('');
 
   function getCamera(): MapCamera {

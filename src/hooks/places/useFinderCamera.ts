@@ -1,16 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type RefObject } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { calculateResultBounds } from '../../lib/placeMarkers';
 import { setLastSearchedPoint, useFinderHistoryStore } from '../../stores/finderHistoryStore';
 import { requestCamera, useFinderStore } from '../../stores/finderStore';
 import { spacing } from '../../styles/tokens';
-import {
-  calculateBounds,
-  calculateCamera,
-  type CameraTarget,
-  type MapPadding,
-} from '../../utils/mapCamera';
+import { calculateBounds, type CameraTarget, type MapPadding } from '../../utils/mapCamera';
 import type { MapCanvasHandle } from '../map/useMapCamera';
 import { useIsAbroad } from './useIsAbroad';
 import type { PlaceResults } from './usePlaceResults';
@@ -28,7 +22,6 @@ export function useFinderCamera(
   { mode, places, isLoading }: PlaceResults,
   padding: MapPadding,
 ): void {
-  const frame = useSafeAreaFrame();
   const isFocused = useIsFocused();
   const cameraRequest = useFinderStore((state) => state.cameraRequest);
   const lastSearchedPoint = useFinderHistoryStore((state) => state.lastSearchedPoint);
@@ -47,11 +40,7 @@ export function useFinderCamera(
   const showStartingPoint = useEffectEvent(() => {
     if (!useFinderStore.getState().hasUserMovedMap) {
       const center = startsAtPosition ? readPosition() : lastSearchedPoint;
-      moveCamera(
-        center
-          ? { center, zoom: REGION_ZOOM, padding }
-          : calculateCamera(UNITED_STATES_CAMERA, frame),
-      );
+      moveCamera(center ? { center, zoom: REGION_ZOOM, padding } : UNITED_STATES_CAMERA);
     }
   });
   useEffect(() => showStartingPoint(), [startsAtPosition, lastSearchedPoint]);
