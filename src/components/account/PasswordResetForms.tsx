@@ -74,6 +74,9 @@ export function ResetConfirmationForm({ email }: { email: string }): ReactElemen
           rules={{ required: 'Enter the code from the email.' }}
           inputMode="numeric"
           autoComplete="one-time-code"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField
           control={form.control}

@@ -41,6 +41,9 @@ export function PersonalDetailsForm({
           placeholder="(719) 555-0142"
           inputMode="tel"
           autoComplete="tel"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('birthDate')}
         />
         <FormTextField
           control={form.control}
