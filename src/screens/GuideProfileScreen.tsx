@@ -18,7 +18,7 @@ function getDisabledReason(guide: Guide, isOnline: boolean): string | null {
   if (guide.backgroundCheck !== 'passed') {
     return 'This guide isn’t taking trips.';
   }
-  return isOnline ? null : 'Requesting a guide needs a signal.';
+  return isOnline ? null : 'You’re offline. Requesting a guide needs a signal.';
 }
 
 export function GuideProfileScreen({

@@ -25,8 +25,8 @@ export const GuideCard = memo(function GuideCardView({ guide }: { guide: Guide }
           <View style={styles.summary}>
             <GuideSummary guide={guide} detail={formatGuideDistance(guide)} hasCheckLabel={false} />
           </View>
-          <Row gap="sm">
-            <Column isFlexible>
+          <Row isWrapping gap="sm" justify="flex-end">
+            <Column style={styles.activities}>
               <AppText variant="detail" color="textMuted" numberOfLines={2}>
                 {joinDetails(guide.activities.map(getActivityLabel))}
               </AppText>
@@ -49,5 +49,6 @@ export const GuideCard = memo(function GuideCardView({ guide }: { guide: Guide }
 
 const styles = StyleSheet.create({
   summary: { paddingRight: spacing.xxl },
+  activities: { flexGrow: 1, flexBasis: '50%' },
   heart: { position: 'absolute', top: spacing.sm, right: spacing.xs },
 });

@@ -2,24 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useActivityLabel } from '../../hooks/useActivities';
 import { formatGuideDistance, type Guide } from '../../lib/guides';
-import { landscapeColors } from '../../styles/brand';
-import { createStyleHook, useTheme } from '../../styles/theme';
+import { createStyleHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { getActivityIcon } from '../common/activityIcons';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
 import { RowCard } from '../common/Card';
-import { Landscape } from '../common/Landscape';
 import { ListRow } from '../common/ListRow';
 import { RatingLabel } from '../common/RatingLabel';
 import { ScreenBody } from '../common/ScreenBody';
 import { SectionTitle } from '../common/SectionTitle';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column, Row } from '../common/Stack';
+import { PlaceArtwork } from '../places/PlaceArtwork';
 import { GuideRequestNotices } from './GuideRequestNotices';
 
-const COVER_HEIGHT = 176;
+const COVER_HEIGHT = 212;
 const PORTRAIT_SIZE = 104;
 
 export function GuideProfileSkeleton(): ReactElement {
@@ -37,13 +36,12 @@ export function GuideProfileSkeleton(): ReactElement {
 
 export function GuideProfile({ guide }: { guide: Guide }): ReactElement {
   const styles = useStyles();
-  const { sky } = landscapeColors[useTheme().scheme];
   const getActivityLabel = useActivityLabel();
   return (
     <ScreenBody>
       <Column gap="sm" align="center">
-        <View style={[styles.cover, { backgroundColor: sky }]}>
-          <Landscape />
+        <View style={styles.cover}>
+          <PlaceArtwork seed={guide.id} kind="trail" />
         </View>
         <View style={styles.portrait}>
           <Avatar name={guide.name} photoUrl={guide.photoUrl} size={PORTRAIT_SIZE} />

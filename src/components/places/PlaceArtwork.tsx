@@ -9,17 +9,17 @@ import { SCENE_HEIGHT, SCENE_WIDTH } from './artwork/shapes';
 const MIRROR_TRANSFORM = `translate(${SCENE_WIDTH} 0) scale(-1 1)`;
 
 interface PlaceArtworkProps {
-  placeId: string;
+  seed: string;
   kind: PlaceKind;
 }
 
 /** Fills its parent with a landscape that stands in for a photo. */
 export const PlaceArtwork = memo(function PlaceArtworkView({
-  placeId,
+  seed,
   kind,
 }: PlaceArtworkProps): ReactElement {
   const gradientId = useId();
-  const { sky, shapes, isMirrored } = createScene(placeId, kind, useTheme().scheme);
+  const { sky, shapes, isMirrored } = createScene(seed, kind, useTheme().scheme);
   return (
     <Svg
       aria-hidden

@@ -18,7 +18,7 @@ export function PlacePhotoPager({ place, height }: { place: Place; height: numbe
   const photoCount = place.photos.length;
   return (
     <View style={{ height }}>
-      <PlaceArtwork placeId={place.id} kind={place.kind} />
+      <PlaceArtwork seed={place.id} kind={place.kind} />
       <FlatList
         testID="photo-pager"
         horizontal

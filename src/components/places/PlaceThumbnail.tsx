@@ -14,7 +14,7 @@ export function PlaceThumbnail({ place, size }: PlaceThumbnailProps): ReactEleme
   const [photoUrl] = place.photos;
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      <PlaceArtwork placeId={place.id} kind={place.kind} />
+      <PlaceArtwork seed={place.id} kind={place.kind} />
       {photoUrl !== undefined && <PlacePhoto photoUrl={photoUrl} width={size} height={size} />}
     </View>
   );

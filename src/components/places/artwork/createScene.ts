@@ -72,9 +72,9 @@ function createMountains({ colors, random }: SceneContext, mountain: Mountain): 
   ];
 }
 
-/** `kind` chooses the subject. `placeId` varies the palette, the skyline and the layout. */
-export function createScene(placeId: string, kind: PlaceKind, scheme: ColorScheme): Scene {
-  const random = createSeededRandom(placeId);
+/** `kind` chooses the subject. `seed` varies the palette, the skyline and the layout. */
+export function createScene(seed: string, kind: PlaceKind, scheme: ColorScheme): Scene {
+  const random = createSeededRandom(seed);
   const paletteName = random.pickItem(PALETTE_NAMES[kind]);
   const colors = { ...artworkPalettes[scheme][paletteName], ...artworkAccents[scheme] };
   const context = { colors, random };
