@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import {
   CAMPSITE,
   CAMPSITE_PIN,
   createLakes,
+  pressChip,
   renderFinder,
   submitSearch,
   TRAIL,
@@ -12,6 +14,8 @@ import {
 import { createLandUnitFixture } from '../../test/fixtures/placeFixture';
 import { pressButton } from '../../test/interactions';
 import { restartApp } from '../../test/renderApp';
+
+enableFakeTimers();
 
 it('shows pins while the explorer types', async () => {
   await renderFinder();
@@ -86,6 +90,31 @@ it('moves the map to a suggested land unit', async () => {
   await pressButton(/Zion National Park/);
 
   expect(map.cameraMoves.at(-1).center.lon).toBeCloseTo(-113);
+});
+
+it("puts the chip of a suggested land unit's type first", async () => {
+  const landUnit = createLandUnitFixture({
+    name: 'Lathrop State Park',
+    type: 'state_park',
+    bbox: [-104.9, 37.5, -104.8, 37.7],
+  });
+  await renderFinder({ routes: { 'GET /land-units': { items: [landUnit] } } });
+  await typeSearch('lathrop');
+
+  await pressButton(/Lathrop State Park/);
+
+  const [firstChip] = screen.getAllByRole('checkbox', { name: /Parks/ });
+  expect(firstChip).toHaveAccessibleName('State Parks');
+});
+
+it('offers to clear the filters when a search on the map finds nothing', async () => {
+  await renderFinder();
+  await pressChip('Camping');
+  await submitSearch('bear lake');
+
+  await pressButton('Clear filters');
+
+  expect(screen.getByRole('checkbox', { name: 'Camping' })).not.toBeChecked();
 });
 
 it('searches nationwide until "Search this area"', async () => {

@@ -28,6 +28,8 @@ interface FinderState {
   hasMovedSinceSearch: boolean;
   activities: string[];
   landTypes: LandType[];
+  /** The type that a land unit suggestion selected. Its chip comes first, so that it is visible. */
+  suggestedLandType?: LandType;
   isSavedOnly: boolean;
   viewport?: FinderViewport;
   /** False until a gesture or a search has moved the map from its starting point. */
@@ -113,6 +115,10 @@ export function toggleLandType(landType: LandType): void {
   updateCriteria({ landTypes: toggleItem(getState().landTypes, landType) });
 }
 
+export function hasSelectedChips({ activities, landTypes, isSavedOnly }: FinderState): boolean {
+  return isSavedOnly || activities.length + landTypes.length > 0;
+}
+
 export function clearChips(): void {
   updateCriteria({ activities: [], landTypes: [], isSavedOnly: false });
 }
@@ -138,7 +144,13 @@ export function showLandUnit({ name, type, bbox }: LandUnitSuggestion): void {
   addRecentSearch(name);
   setLastSearchedPoint(interpolatePoint({ lat: south, lon: west }, { lat: north, lon: east }, 0.5));
   setQuery('');
-  setState({ landTypes: [type], isSavedOnly: false, isSearchFieldActive: false, view: 'map' });
+  setState({
+    landTypes: [type],
+    suggestedLandType: type,
+    isSavedOnly: false,
+    isSearchFieldActive: false,
+    view: 'map',
+  });
   requestCamera({ bounds: bbox });
 }
 

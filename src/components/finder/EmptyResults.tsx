@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { PlaceResults } from '../../hooks/places/usePlaceResults';
 import {
   clearChips,
+  hasSelectedChips,
   searchEverywhere,
   setQuery,
   setView,
@@ -9,6 +10,7 @@ import {
 } from '../../stores/finderStore';
 import { CardListSkeleton } from '../common/Skeleton';
 import { StateMessage } from '../common/StateMessage';
+import { NoCachedMatches } from '../places/NoCachedMatches';
 import { PLACE_THUMBNAIL_SIZE } from '../places/PlaceSummary';
 
 export function EmptyResults({
@@ -16,10 +18,7 @@ export function EmptyResults({
 }: {
   results: PlaceResults;
 }): ReactElement {
-  const hasChips = useFinderStore(
-    ({ activities, landTypes, isSavedOnly }) =>
-      isSavedOnly || activities.length + landTypes.length > 0,
-  );
+  const hasChips = useFinderStore(hasSelectedChips);
   const isAreaSearch = useFinderStore((state) => state.queryBbox !== undefined);
   if (isLoading) {
     return <CardListSkeleton imageSize={PLACE_THUMBNAIL_SIZE} />;
@@ -34,13 +33,7 @@ export function EmptyResults({
     );
   }
   if (isFromCache) {
-    return (
-      <StateMessage
-        icon="cloud-off-outline"
-        title="No matches on your phone"
-        message="The full search needs a connection."
-      />
-    );
+    return <NoCachedMatches />;
   }
   if (isAreaSearch) {
     return (

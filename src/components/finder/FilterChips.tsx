@@ -52,9 +52,13 @@ export const LandTypeChips = memo(function LandTypeChipsView({
 }: FilterChipsProps): ReactElement {
   const { colors } = useTheme();
   const selectedLandTypes = useFinderStore((state) => state.landTypes);
+  const suggestedLandType = useFinderStore((state) => state.suggestedLandType);
+  const landTypes = suggestedLandType
+    ? [...new Set([suggestedLandType, ...LAND_TYPES])]
+    : LAND_TYPES;
   return (
-    <ChipRow>
-      {LAND_TYPES.map((landType) => (
+    <ChipRow key={suggestedLandType}>
+      {landTypes.map((landType) => (
         <Chip
           key={landType}
           label={LAND_TYPE_LABELS[landType].plural}

@@ -1,18 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsAbroad } from '../../hooks/places/useIsAbroad';
 import type { PlaceResults } from '../../hooks/places/usePlaceResults';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { NetworkError } from '../../lib/apiErrors';
-import { searchEverywhere, searchVisibleArea, useFinderStore } from '../../stores/finderStore';
+import {
+  clearChips,
+  hasSelectedChips,
+  searchEverywhere,
+  searchVisibleArea,
+  useFinderStore,
+} from '../../stores/finderStore';
 import { spacing } from '../../styles/tokens';
 import { Chip } from '../common/Chip';
 import { Notice } from '../common/Notice';
 import { OfflineBanner } from '../common/OfflineBanner';
-import { Column } from '../common/Stack';
+import { Column, Row } from '../common/Stack';
 import { LocationPrompt } from './LocationPrompt';
 
 const CACHE_MESSAGE = 'Showing saved and recent places.';
+const BUTTON_PROPS = { role: 'button', isFloating: true } as const;
 
 function ConnectionNotice({ results }: { results: PlaceResults }): ReactElement {
   const isOnline = useIsOnline();
@@ -39,32 +46,33 @@ function ConnectionNotice({ results }: { results: PlaceResults }): ReactElement 
   );
 }
 
-function SearchAreaButton(): ReactElement | null {
+function SearchScopeButtons({ results }: { results: PlaceResults }): ReactElement {
   const hasMoved = useFinderStore((state) => state.hasMovedSinceSearch);
   const isAreaSearch = useFinderStore((state) => state.queryBbox !== undefined);
-  if (!hasMoved && !isAreaSearch) {
-    return null;
-  }
+  const hasChips = useFinderStore(hasSelectedChips);
+  const isEmpty = !results.isLoading && results.totalCount === 0;
   return (
-    <View style={styles.centered}>
-      {hasMoved ? (
+    <Row isWrapping justify="center" style={styles.buttons}>
+      {hasMoved && (
         <Chip
-          role="button"
-          isFloating
+          {...BUTTON_PROPS}
           icon="refresh"
           label="Search this area"
           onPress={searchVisibleArea}
         />
-      ) : (
+      )}
+      {!hasMoved && isAreaSearch && (
+        <Chip {...BUTTON_PROPS} icon="earth" label="Search everywhere" onPress={searchEverywhere} />
+      )}
+      {hasChips && isEmpty && (
         <Chip
-          role="button"
-          isFloating
-          icon="earth"
-          label="Search everywhere"
-          onPress={searchEverywhere}
+          {...BUTTON_PROPS}
+          icon="filter-off-outline"
+          label="Clear filters"
+          onPress={clearChips}
         />
       )}
-    </View>
+    </Row>
   );
 }
 
@@ -83,12 +91,12 @@ export function FinderNotices({ results }: { results: PlaceResults }): ReactElem
         />
       )}
       {isMapVisible && <LocationPrompt />}
-      {isMapVisible && results.mode === 'name' && <SearchAreaButton />}
+      {isMapVisible && results.mode === 'name' && <SearchScopeButtons results={results} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   notices: { flexShrink: 1, paddingTop: spacing.xs, pointerEvents: 'box-none' },
-  centered: { alignSelf: 'center' },
+  buttons: { columnGap: spacing.sm, pointerEvents: 'box-none' },
 });
