@@ -1,17 +1,15 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { QueryBoundary } from '../components/common/QueryBoundary';
 import { Screen } from '../components/common/Screen';
-import { PlaceChoiceList, PlaceChoiceSkeleton } from '../components/guides/PlaceChoiceList';
+import { PlacePicker } from '../components/guides/PlacePicker';
 import { useGuide } from '../hooks/guides/useGuide';
 
+/** Opens from Guide Profile, which has already loaded the guide. */
 export function PlacePickerScreen({ route }: StaticScreenProps<{ guideId: string }>): ReactElement {
-  const query = useGuide(route.params.guideId);
+  const { data: guide } = useGuide(route.params.guideId);
   return (
-    <Screen title="Pick a place" subtitle={query.data && `For your trip with ${query.data.name}`}>
-      <QueryBoundary query={query} subject="places" skeleton={<PlaceChoiceSkeleton />}>
-        {(guide) => <PlaceChoiceList guide={guide} />}
-      </QueryBoundary>
+    <Screen title="Pick a place" subtitle={guide && `For your trip with ${guide.name}`}>
+      {guide && <PlacePicker guide={guide} />}
     </Screen>
   );
 }

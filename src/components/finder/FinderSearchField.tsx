@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
+import { SEARCH_DEBOUNCE_MS } from '../../hooks/places/usePlaceSearch';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import {
   activateSearchField,
@@ -13,8 +14,6 @@ import {
 import { IconButton } from '../common/IconButton';
 import { SearchField } from '../common/SearchField';
 import { Column } from '../common/Stack';
-
-const DEBOUNCE_DELAY_MS = 200;
 
 const CLOSE_BUTTON = (
   <IconButton
@@ -30,7 +29,7 @@ export function FinderSearchField({ isFloating }: { isFloating: boolean }): Reac
   const isNarrow = useIsNarrowScreen();
   const searchText = useFinderStore((state) => state.searchText);
   const isActive = useFinderStore((state) => state.isSearchFieldActive);
-  const scheduleSearch = useDebouncedCallback(applySearchText, DEBOUNCE_DELAY_MS);
+  const scheduleSearch = useDebouncedCallback(applySearchText, SEARCH_DEBOUNCE_MS);
 
   useEffect(() => {
     if (!isActive) {

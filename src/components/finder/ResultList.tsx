@@ -1,9 +1,7 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlaceResults } from '../../hooks/places/usePlaceResults';
 import { useHasPosition } from '../../hooks/places/usePosition';
-import type { Place } from '../../lib/places';
 import { useFinderStore } from '../../stores/finderStore';
 import { spacing } from '../../styles/tokens';
 import { formatCount, joinDetails } from '../../utils/text';
@@ -34,11 +32,9 @@ function ResultCount({ results }: { results: PlaceResults }): ReactElement | nul
 }
 
 export function ResultList({ results }: { results: PlaceResults }): ReactElement {
-  const listRef = useRef<FlashListRef<Place>>(null);
   const criteriaKey = useFinderStore(({ query, activities, landTypes, isSavedOnly }) =>
     JSON.stringify([query, activities, landTypes, isSavedOnly]),
   );
-  useEffect(() => listRef.current?.scrollToTop(), [criteriaKey]);
 
   const { nextPage } = results;
   const footer = (
@@ -57,7 +53,7 @@ export function ResultList({ results }: { results: PlaceResults }): ReactElement
   );
   return (
     <PlaceList
-      ref={listRef}
+      resultKey={criteriaKey}
       places={results.places}
       header={<ResultCount results={results} />}
       footer={footer}

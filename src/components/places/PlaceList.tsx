@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type Ref } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { Place } from '../../lib/places';
@@ -10,7 +10,8 @@ import { PlaceCard } from './PlaceCard';
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface PlaceListProps {
-  ref?: Ref<FlashListRef<Place>>;
+  /** The list scrolls to the top when this changes. */
+  resultKey?: string;
   places: Place[];
   header?: ReactElement;
   footer?: ReactElement;
@@ -26,7 +27,7 @@ function getPlaceId(place: Place): string {
 }
 
 export function PlaceList({
-  ref,
+  resultKey,
   places,
   header,
   footer,
@@ -35,6 +36,8 @@ export function PlaceList({
   onRefresh,
   onEndReached,
 }: PlaceListProps): ReactElement {
+  const listRef = useRef<FlashListRef<Place>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [resultKey]);
   const refreshProps = usePullToRefresh(onRefresh);
   const renderItem = useCallback(
     ({ item }: { item: Place }) => (
@@ -47,7 +50,7 @@ export function PlaceList({
 
   return (
     <FlashList
-      ref={ref}
+      ref={listRef}
       testID="place-list"
       data={places}
       keyExtractor={getPlaceId}

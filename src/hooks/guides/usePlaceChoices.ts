@@ -1,44 +1,27 @@
-import { useDebounce } from 'use-debounce';
 import type { Guide } from '../../lib/guides';
-import type { Place } from '../../lib/places';
+import { useCachedMatches } from '../places/useCachedMatches';
 import { usePlaceSearch, type PlaceSearch } from '../places/usePlaceSearch';
 import { useSavedPlaces } from '../places/useSavedPlaces';
 import { useSearchOrigin } from './useSearchOrigin';
 
-const SEARCH_DEBOUNCE_MS = 250;
+export type PlaceSource = 'nearby' | 'saved' | 'search';
 
-/** A string is a section title. */
-export type PlaceChoiceRow = Place | string;
+type PlaceChoices = Omit<PlaceSearch, 'hasMoreMatches' | 'isQueryCorrected'>;
 
-interface PlaceChoices extends Pick<PlaceSearch, 'isLoading' | 'error' | 'refetch'> {
-  rows: PlaceChoiceRow[];
-}
-
-export function findSharedActivity(place: Place, guide: Guide): string | undefined {
-  return place.activities.find((activity) => guide.activities.includes(activity));
-}
-
-function buildSection(title: string, places: Place[]): PlaceChoiceRow[] {
-  return places.length === 0 ? [] : [title, ...places];
-}
-
-/** Lists places for the guide's activities: those matching `searchText`, or else saved and nearby. */
-export function usePlaceChoices(guide: Guide, searchText: string): PlaceChoices {
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+/** Lists the places of `source` that support one of the guide's activities, nearest first. */
+export function usePlaceChoices(
+  { activities }: Guide,
+  source: PlaceSource,
+  query: string,
+): PlaceChoices {
   const center = useSearchOrigin() ?? undefined;
-  const { places, isLoading, error, refetch } = usePlaceSearch({
-    query,
-    activities: guide.activities,
-    center,
-    isEnabled: query !== '' || center !== undefined,
-  });
-  const savedPlaces = (useSavedPlaces().data ?? []).filter(
-    (place) => !place.isRemoved && findSharedActivity(place, guide),
-  );
-  const savedIds = new Set(savedPlaces.map(({ id }) => id));
-  const nearbyPlaces = places.filter(({ id }) => !savedIds.has(id));
-  const rows = query
-    ? places
-    : [...buildSection('Saved', savedPlaces), ...buildSection('Nearby', nearbyPlaces)];
-  return { rows, isLoading, error, refetch };
+  const isSavedOnly = source === 'saved';
+  const search = usePlaceSearch({ query, activities, center, isEnabled: !isSavedOnly });
+  const savedPlaces = useCachedMatches({ activities, center, isEnabled: isSavedOnly }, 'saved');
+  const { error, refetch } = useSavedPlaces();
+  if (!isSavedOnly) {
+    return search;
+  }
+  const places = savedPlaces.filter(({ isRemoved }) => !isRemoved);
+  return { places, isLoading: false, isFromCache: false, error, refetch };
 }

@@ -5,6 +5,8 @@ import { useApi } from '../useApi';
 import { useCachedMatches, type PlaceSearchOptions } from './useCachedMatches';
 import { readPosition, useHasPosition } from './usePosition';
 
+export const SEARCH_DEBOUNCE_MS = 200;
+
 export interface PlaceSearch {
   /** The server's matches or, until they arrive, those among the places on the phone. */
   places: Place[];
