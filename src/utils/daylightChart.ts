@@ -27,6 +27,9 @@ export interface DaylightChartGeometry {
   hikePoints: ChartPoint[];
   startPoint: ChartPoint;
   endPoint: ChartPoint;
+  /** The percentages of the width by which a hike in the dark extends the chart. */
+  leftExtensionPercent: number;
+  rightExtensionPercent: number;
 }
 
 function sampleTimes(firstMs: number, lastMs: number): number[] {
@@ -63,5 +66,7 @@ export function buildDaylightChart(
     hikePoints: sampleTimes(startAt.getTime(), endAt.getTime()).map(toPoint),
     startPoint: toPoint(startAt.getTime()),
     endPoint: toPoint(endAt.getTime()),
+    leftExtensionPercent: (100 * (noonMs - halfSpanMs - firstMs)) / (lastMs - firstMs),
+    rightExtensionPercent: (100 * (lastMs - noonMs - halfSpanMs)) / (lastMs - firstMs),
   };
 }

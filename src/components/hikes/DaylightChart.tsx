@@ -1,5 +1,5 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Line, Polygon, Polyline, Rect } from 'react-native-svg';
 import type { HikeSchedule } from '../../hooks/hikes/useHikePlan';
 import type { Place } from '../../lib/places';
@@ -30,10 +30,13 @@ export function DaylightChart({ place, schedule }: DaylightChartProps): ReactEle
   const { colors } = useTheme();
   const skyClipId = useId();
   const { sunrise, sunset } = schedule;
-  const { horizonY, sunPoints, hikePoints, startPoint, endPoint } = buildDaylightChart(
-    place,
-    schedule,
-  );
+  const chart = buildDaylightChart(place, schedule);
+  const { horizonY, sunPoints, hikePoints, startPoint, endPoint } = chart;
+  // Keeps each label under the point where the sun crosses the horizon.
+  const labelPadding: ViewStyle = {
+    paddingLeft: `${chart.leftExtensionPercent}%`,
+    paddingRight: `${chart.rightExtensionPercent}%`,
+  };
   const horizonPoints = sunPoints.map(({ x }) => ({ x, y: horizonY })).reverse();
   const getPointColor = ({ y }: ChartPoint): string =>
     y > horizonY ? colors.danger : colors.secondary;
@@ -73,7 +76,7 @@ export function DaylightChart({ place, schedule }: DaylightChartProps): ReactEle
           />
         </Svg>
       </View>
-      <Row isWrapping justify="space-between">
+      <Row isWrapping justify="space-between" style={labelPadding}>
         <AppText variant="caption" color="textMuted">
           {sunrise ? `Sunrise ${formatClockTime(sunrise, place.timeZone)}` : 'No sunrise'}
         </AppText>

@@ -41,7 +41,7 @@ function getDisabledReason({ schedule, now }: HikePlanState, isOnline: boolean):
   if (schedule.startAt > getSlotRange(now).end) {
     return 'You can book a guide up to three days ahead.';
   }
-  return isOnline ? null : 'Requesting a guide needs a signal.';
+  return isOnline ? null : 'You’re offline. Requesting a guide needs a signal.';
 }
 
 export function HikePlanner({ place }: { place: Place }): ReactElement {
