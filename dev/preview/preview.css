@@ -44,6 +44,12 @@ body > :not(#tools, script) {
   }
 }
 
+/* A covered screen keeps its layout and scroll offsets, as on a phone. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A multiline input grows with its text, as on a phone. */
 textarea {
   field-sizing: content;
