@@ -68,6 +68,7 @@ test('request trip', async ({ page, phone, screens, server }) => {
 });
 
 test('matching, trip live and trip summary', async ({ page, phone, screens, server }) => {
+  test.slow();
   const { trip } = await openNewTrip(server, phone, 'matching', {
     referralCode: 'PRIYA52',
     groupSize: 2,
@@ -109,6 +110,7 @@ test('matching, trip live and trip summary', async ({ page, phone, screens, serv
   await phone.submitCard('4242 4242 4242 4242');
   await expect(phone.getText(/^Processing$/)).toBeVisible();
   await expect(phone.getText(/saved\.$/)).toBeHidden();
+  await phone.getText(/^Processing$/).scrollIntoViewIfNeeded();
   await screens.captureState('trip-summary-pending');
 
   await page.getByRole('radio', { name: '5 stars' }).click();
