@@ -3,6 +3,7 @@ import pg from 'pg';
 
 import { SetupError } from '../cli/runCommand.js';
 import { SECOND_MS } from '../clock.js';
+import { createPreparingPool } from './preparedStatements.js';
 import type { Tables } from './tables.js';
 
 /** A connection pool or a transaction. */
@@ -40,7 +41,7 @@ export function createDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

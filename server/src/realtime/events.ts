@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../db/database.js';
+import { PREPARED } from '../db/preparedStatements.js';
 import type { MessageRow } from '../modules/chat/tables.js';
 import type { Offer } from '../modules/matching/schemas.js';
 import {
@@ -53,6 +54,7 @@ export async function publishEvents(db: Database, events: RealtimeEvent[]): Prom
   await sql`
     SELECT count(pg_notify(${EVENT_CHANNEL}, payload))
     FROM json_array_elements_text(${JSON.stringify(events)}) AS payload
+    ${PREPARED}
   `.execute(db);
 }
 

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { TokenKind } from './tables.js';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -50,5 +51,6 @@ export function findValidToken(
     .where('tokenHash', '=', hashToken(token))
     .where('kind', 'in', acceptedKinds)
     .where('expiresAt', '>', now)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { publishEvents } from '../../realtime/events.js';
 import type { TripRow } from '../trips/tables.js';
@@ -24,6 +25,7 @@ export async function insertMessage(
     .insertInto('messages')
     .values({ ...newMessage, tripId, sequence: nextSequence })
     .returningAll()
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   const { id: messageId, senderRole } = message;
   const isAcceptance = senderRole === 'system' && status === 'accepted';
@@ -41,6 +43,7 @@ export function findMessage(
     .selectFrom('messages')
     .selectAll()
     .where((eb) => eb.and(criteria))
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 

@@ -1,6 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Tables } from '../../db/tables.js';
 import { buildDistanceM } from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
@@ -42,6 +43,7 @@ export async function rankCandidates(db: Database, trip: TripRow): Promise<Candi
       LIMIT 1
     ) AS best_guide_id
     FROM ranking
+    ${PREPARED}
   `.execute(db);
   return rows[0]!;
 }

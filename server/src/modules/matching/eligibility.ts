@@ -1,6 +1,7 @@
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Tables } from '../../db/tables.js';
 import { buildIsWithin, isOnTrip, NEARBY_RADIUS_MI } from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
@@ -120,5 +121,6 @@ export function checkEligibility(
     .selectFrom('guides')
     .select([buildIneligibilityReason(criteria).as('ineligibilityReason'), 'baseRateCents'])
     .where('id', '=', guideId)
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import type { OfferListQuery } from './schemas.js';
 import type { OfferRow, OfferStatus } from './tables.js';
@@ -17,11 +18,17 @@ export function insertPendingOffer(
       conflict.column('guideId').where('status', '=', sql.lit('pending')).doNothing(),
     )
     .returningAll()
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 
 export function findOffer(db: Database, id: string): Promise<OfferRow | undefined> {
-  return db.selectFrom('offers').selectAll().where('id', '=', id).executeTakeFirst();
+  return db
+    .selectFrom('offers')
+    .selectAll()
+    .where('id', '=', id)
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
 }
 
 export function updatePendingOffer(
@@ -35,6 +42,7 @@ export function updatePendingOffer(
     .where('tripId', '=', tripId)
     .where('status', '=', 'pending')
     .returningAll()
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
 }
 

@@ -2,6 +2,7 @@ import { expressionBuilder, sql } from 'kysely';
 
 import { addMilliseconds } from '../../clock.js';
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 import { NEARBY_RADIUS_MI } from '../guides/expressions.js';
 import { METERS_PER_MILE } from '../routing/distance.js';
@@ -49,6 +50,7 @@ export async function retryMatchingNearGuide(
       LIMIT ${MAX_EARLY_RETRY_COUNT}
       FOR NO KEY UPDATE SKIP LOCKED
     ))
+    ${PREPARED}
   `.execute(db);
 }
 

@@ -2,6 +2,7 @@ import type { LineString } from 'geojson';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Coordinates } from './distance.js';
 import { createBoundingBoxSql, createPointSql } from './geometrySql.js';
 
@@ -57,12 +58,13 @@ export async function findSnapPoints(
     FROM origins JOIN destinations USING (component_id)
     ORDER BY origins.distance_m + destinations.distance_m
     LIMIT 1
+    ${PREPARED}
   `.execute(db);
   return rows[0];
 }
 
 function createSnapCandidatesSql(position: Coordinates, maxDistanceM: number): RawBuilder<unknown> {
-  const point = createPointSql(position);
+  const point = sql`ST_Point(${position.lon}, ${position.lat}, 4326)`;
   return sql`
     SELECT component_id, distance_m, json_build_object(
       'edgeId', id, 'startVertexId', start_vertex_id, 'endVertexId', end_vertex_id,
@@ -73,7 +75,7 @@ function createSnapCandidatesSql(position: Coordinates, maxDistanceM: number): R
       SELECT * FROM road_edges
       WHERE geometry && ${createBoundingBoxSql(point, maxDistanceM)}
       ORDER BY geometry <-> ${point}
-      LIMIT ${SNAP_CANDIDATE_COUNT}
+      LIMIT ${sql.lit(SNAP_CANDIDATE_COUNT)}
     ) AS nearby_edges,
       find_closest_point(geometry, ${point}) AS closest_point,
       ST_Distance(closest_point::geography, ${point}::geography) AS distance_m

@@ -1,4 +1,5 @@
 import type { Database, DatabaseTransaction } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Route } from '../routing/service.js';
 import type { GuideLocation, RouteGeometry } from './schemas.js';
 import type { TripRouteRow } from './tables.js';
@@ -20,6 +21,7 @@ export async function findTripTracking(
     .select(['tripTracking.tripId', 'guideLocation'])
     .select(['geometry as routeGeometry', 'driveSeconds as routeDriveSeconds'])
     .where((eb) => eb('tripTracking.tripId', '=', eb.fn.any(eb.val(tripIds))))
+    .modifyEnd(PREPARED)
     .execute();
   return new Map(rows.map(({ tripId, ...tracking }) => [tripId, tracking]));
 }

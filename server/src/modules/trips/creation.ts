@@ -1,4 +1,5 @@
 import type { DatabaseTransaction } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createValidationError, type FieldError, ProblemError } from '../../http/problem.js';
 import { publishTripUpdate } from '../../realtime/events.js';
@@ -123,6 +124,7 @@ export function createTrip(
         createdAt: now,
       })
       .returningAll()
+      .modifyEnd(PREPARED)
       .executeTakeFirstOrThrow();
     if (scheduledFor) {
       await publishTripUpdate(transaction, null, trip);

@@ -1,6 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Tables } from '../../db/tables.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundError } from '../../http/problem.js';
@@ -51,7 +52,10 @@ export async function findPartnerTrip(
   id: string,
   now: Date,
 ): Promise<PartnerTrip | undefined> {
-  const trip = await selectPartnerTrips(db).where('id', '=', id).executeTakeFirst();
+  const trip = await selectPartnerTrips(db)
+    .where('id', '=', id)
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
   return trip && serializePartnerTrip(trip, await loadRelations(db, [trip]), now);
 }
 

@@ -1,6 +1,7 @@
 import type { Updateable } from 'kysely';
 
 import type { DatabaseTransaction } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
 import { publishTripUpdate } from '../../realtime/events.js';
@@ -29,6 +30,7 @@ export function lockTrip(
     .selectAll()
     .where('id', '=', id)
     .forNoKeyUpdate()
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 
@@ -57,6 +59,7 @@ async function writeNextVersion(
     .set({ ...changes, version: previous.version + 1 })
     .where('id', '=', previous.id)
     .returningAll()
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   await publishTripUpdate(transaction, previous, trip);
   return trip;
