@@ -24,7 +24,7 @@ test.describe('with the simulated guide', () => {
 
     await phone.setOffline(true);
     await sendExplorerMessage(phone, 'We’re in a gray wagon 🚙');
-    await phone.pressButton('Where do I park?');
+    await sendExplorerMessage(phone, 'Where do I park?');
     await expect(phone.getText('Waiting for signal')).toHaveCount(2);
 
     await phone.restartApp();

@@ -60,8 +60,18 @@ it('accepts a message before a guide has accepted', async () => {
   expect(chatServer.listBodies()).toEqual(['We have a dog']);
 });
 
+it('ignores a tap on a quick reply just as the chat opens', async () => {
+  const { chatServer } = await renderChat();
+
+  await pressButton('I’m here');
+  await flushPendingWork();
+
+  expect(chatServer.listBodies()).toEqual([]);
+});
+
 it('sends a quick reply once on a double tap', async () => {
   const { chatServer } = await renderChat();
+  await advanceTime(1000);
 
   await pressButton('Running late');
   await pressButton('Running late');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { MAX_MESSAGE_CODE_POINTS } from '../../lib/messages';
 import type { Trip } from '../../lib/trips';
 import { getDraft, setDraft, useDraft } from '../../stores/chatStore';
@@ -34,6 +34,7 @@ interface ComposerProps {
 }
 
 export function Composer({ trip, onSend }: ComposerProps): ReactElement {
+  const [chatOpenedAtMs] = useState(() => Date.now());
   const draft = useDraft(trip.id);
   const codePointCount = countCodePoints(draft.trim());
   const remainingCount = MAX_MESSAGE_CODE_POINTS - codePointCount;
@@ -50,7 +51,7 @@ export function Composer({ trip, onSend }: ComposerProps): ReactElement {
 
   return (
     <>
-      {draft === '' && <QuickReplies trip={trip} onSend={onSend} />}
+      {draft === '' && <QuickReplies trip={trip} chatOpenedAtMs={chatOpenedAtMs} onSend={onSend} />}
       <ScreenFooter>
         {remainingCount <= LENGTH_HINT_THRESHOLD && <LengthHint remainingCount={remainingCount} />}
         <Row gap="sm" align="flex-end">

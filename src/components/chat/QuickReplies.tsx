@@ -30,15 +30,24 @@ function QuickReply({ body, onSend }: QuickReplyProps): ReactElement {
 
 interface QuickRepliesProps extends Pick<QuickReplyProps, 'onSend'> {
   trip: Trip;
+  chatOpenedAtMs: number;
 }
 
-export function QuickReplies({ trip, onSend }: QuickRepliesProps): ReactElement {
+export function QuickReplies({ trip, chatOpenedAtMs, onSend }: QuickRepliesProps): ReactElement {
   const replies = REPLIES_BY_STATUS[trip.status] ?? MEETING_REPLIES;
+
+  function handleSend(body: string): void {
+    // The replies appear where the Chat button was, so a double tap on it lands on one of them.
+    if (Date.now() - chatOpenedAtMs >= DOUBLE_TAP_INTERVAL_MS) {
+      onSend(body);
+    }
+  }
+
   return (
     <View style={styles.container}>
       <ChipRow>
         {replies.map((body) => (
-          <QuickReply key={body} body={body} onSend={onSend} />
+          <QuickReply key={body} body={body} onSend={handleSend} />
         ))}
       </ChipRow>
     </View>
