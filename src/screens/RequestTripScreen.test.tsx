@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
 import { enableFakeTimers } from '../../test/fakeTimers';
 import { createGuideFixture } from '../../test/fixtures/guideFixture';
@@ -118,10 +118,21 @@ it('opens the trip when its response is lost but its frame arrives', async () =>
   expect(await screen.findByText(/^Searching within/)).toBeOnTheScreen();
 });
 
-it('keeps the estimate out of the footer while the keyboard is open', async () => {
+async function renderFooter({ fontScale }) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
   await renderRequest();
   await screen.findByText(/^Estimate for/);
-  const footer = within(screen.UNSAFE_getByType(ScreenFooter));
+  return within(screen.UNSAFE_getByType(ScreenFooter));
+}
+
+it('keeps the estimate out of the footer at a large text size', async () => {
+  const footer = await renderFooter({ fontScale: 2 });
+
+  expect(footer.queryByText(/^Estimate for/)).toBeNull();
+});
+
+it('keeps the estimate out of the footer while the keyboard is open', async () => {
+  const footer = await renderFooter({ fontScale: 1 });
   const keyboardEvent = { endCoordinates: { screenY: 308, height: 260 } };
 
   act(() => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTripRequestForm } from '../../../hooks/trips/useTripRequestForm';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { hasErrorCode } from '../../../lib/apiErrors';
@@ -16,6 +17,8 @@ import { RequestButton } from './RequestButton';
 import { TimingField } from './TimingField';
 import { TripSizeCard } from './TripSizeCard';
 
+const LARGE_FONT_SCALE = 1.5;
+
 interface RequestFormProps {
   place: Place;
   params: TripDraftParams;
@@ -25,8 +28,9 @@ export function RequestForm({ place, params }: RequestFormProps): ReactElement {
   const request = useTripRequestForm(place, params);
   const { form, draft, estimateQuery, isCreated } = request;
   const isScheduled = draft.scheduledFor !== null;
-  // Above a keyboard, a small phone has no room for both the estimate and the focused field.
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const { fontScale } = useWindowDimensions();
+  // With a keyboard or large text, an estimate in the footer would leave no room for the fields.
+  const isEstimateInBody = useIsKeyboardVisible() || fontScale >= LARGE_FONT_SCALE;
   const estimate = <EstimateSummary query={estimateQuery} groupSize={draft.groupSize} />;
 
   function getDisabledReason(): string | null {
@@ -55,10 +59,10 @@ export function RequestForm({ place, params }: RequestFormProps): ReactElement {
           placeholder="Experience, gear, where to meet (optional)"
           multiline
         />
-        {isKeyboardVisible && estimate}
+        {isEstimateInBody && estimate}
       </ScreenBody>
       <ScreenFooter>
-        {!isKeyboardVisible && estimate}
+        {!isEstimateInBody && estimate}
         <RequestButton
           label={isScheduled ? 'Schedule trip' : 'Request now'}
           isScheduled={isScheduled}
