@@ -12,7 +12,8 @@ import { readPosition, useHasPosition } from './usePosition';
 
 export const UNITED_STATES_CAMERA: CameraTarget = {
   bounds: [-126, 24, -66, 50],
-  padding: { left: spacing.lg, right: spacing.lg },
+  // The top padding keeps the northern states below the location prompt.
+  padding: { top: 200, left: spacing.lg, right: spacing.lg },
 };
 export const REGION_ZOOM = 9;
 
