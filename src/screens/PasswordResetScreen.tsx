@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ResetConfirmationForm, ResetRequestForm } from '../components/account/PasswordResetForms';
 import { Screen } from '../components/common/Screen';
-import { showToast } from '../lib/toast';
 
 export function PasswordResetScreen({
   route,
