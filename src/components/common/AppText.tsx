@@ -11,7 +11,7 @@ interface AppTextProps extends TextProps {
 }
 
 /** Body text doubles with the system text size; large titles stop where one word fills a line. */
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 const MAX_FONT_SIZE = 42;
 
 export function AppText({

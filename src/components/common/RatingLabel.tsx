@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
+import { textVariants } from '../../styles/tokens';
 import { formatCount, joinDetails } from '../../utils/text';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 
@@ -21,10 +22,11 @@ export function RatingLabel({ rating, ratingCount, details = [] }: RatingLabelPr
     );
   }
   const stars = rating.toFixed(1);
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   const label = joinDetails([`${stars} stars`, formatCount(ratingCount, 'rating'), ...details]);
   return (
     <Row accessible role="img" aria-label={label} gap="xs" align="flex-start">
-      <Column justify="center" style={styles.star}>
+      <Column justify="center" style={{ height: textVariants.detail.lineHeight * fontScale }}>
         <Icon name="star" size={16} color="star" />
       </Column>
       <AppText variant="detail" color="textMuted" style={styles.text}>
@@ -35,4 +37,4 @@ export function RatingLabel({ rating, ratingCount, details = [] }: RatingLabelPr
   );
 }
 
-const styles = StyleSheet.create({ star: { height: 20 }, text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });
