@@ -87,7 +87,7 @@ export const darkPalette: Palette = {
   star: '#F5C065',
   inverseSurface: '#F2F8F7',
   onInverseSurface: '#11201F',
-  floatingSurface: '#222C2E',
+  floatingSurface: '#364446',
   sos: '#D81B43',
   onSos: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.7)',
