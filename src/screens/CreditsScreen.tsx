@@ -8,7 +8,7 @@ import { SectionTitle } from '../components/common/SectionTitle';
 import { mapCredits, type MapCredit } from '../styles/map/mapCredits';
 
 const DESIGN_CREDITS = [
-  { subject: 'Comfortaa typeface', author: 'The Comfortaa Project Authors', license: 'OFL 1.1' },
+  { subject: 'Comfortaa typeface', author: 'The Comfortaa Project Authors', license: 'SIL Open Font License 1.1' },
   { subject: 'Material Design Icons', author: 'Pictogrammers', license: 'Apache 2.0' },
 ];
 
@@ -33,7 +33,7 @@ export function CreditsScreen(): ReactElement {
         <SectionTitle>Open-source software</SectionTitle>
         <RowCard>
           {Object.entries(libraryLicenses).map(([name, license]) => (
-            <ListRow key={name} label={name} description={license} />
+            <ListRow key={name} label={name} value={license} />
           ))}
         </RowCard>
       </ScreenBody>
