@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import packageLock from '../../package-lock.json';
 import packageJson from '../../package.json';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import { renderScreen } from '../../test/renderApp';
 import libraryLicenses from '../assets/libraryLicenses.json';
+
+enableFakeTimers();
 
 it('credits the map data', async () => {
   await renderScreen('Credits');

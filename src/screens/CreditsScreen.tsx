@@ -8,7 +8,11 @@ import { SectionTitle } from '../components/common/SectionTitle';
 import { mapCredits, type MapCredit } from '../styles/map/mapCredits';
 
 const DESIGN_CREDITS = [
-  { subject: 'Comfortaa typeface', author: 'The Comfortaa Project Authors', license: 'SIL Open Font License 1.1' },
+  {
+    subject: 'Comfortaa typeface',
+    author: 'The Comfortaa Project Authors',
+    license: 'SIL Open Font License 1.1',
+  },
   { subject: 'Material Design Icons', author: 'Pictogrammers', license: 'Apache 2.0' },
 ];
 

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import { createGuideFixture } from '../../test/fixtures/guideFixture';
 import { createPlaceFixture } from '../../test/fixtures/placeFixture';
 import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderApp';
 import { navigationRef } from '../lib/navigationRef';
+
+enableFakeTimers();
 
 async function renderGuideProfile(overrides = {}) {
   await renderScreen('GuideProfile', {

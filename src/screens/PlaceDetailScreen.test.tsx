@@ -1,11 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createPlaceRoutes, rejectRequest } from '../../test/fakes/createPlaceRoutes';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import { CAMPSITE, NEARBY_POSITION, TRAIL } from '../../test/finderSteps';
 import { createGuideFixture } from '../../test/fixtures/guideFixture';
 import { createLandUnitFixture } from '../../test/fixtures/placeFixture';
 import { pressButton } from '../../test/interactions';
 import { renderScreen } from '../../test/renderApp';
 import { navigationRef } from '../lib/navigationRef';
+
+enableFakeTimers();
 
 function openDetail(place, routes = {}) {
   return renderScreen('PlaceDetail', {

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import {
   NEARBY_POSITION,
   renderFinder,
@@ -9,6 +10,8 @@ import {
 } from '../../test/finderSteps';
 import { pressButton } from '../../test/interactions';
 import { restartApp } from '../../test/renderApp';
+
+enableFakeTimers();
 
 const UTAH_CAMERA = { center: { lat: 40, lon: -110 }, zoom: 8 };
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { rejectRequest } from '../../test/fakes/createPlaceRoutes';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import {
   CAMPSITE,
   CAMPSITE_PIN,
@@ -14,6 +15,8 @@ import { pressButton } from '../../test/interactions';
 import { restartApp } from '../../test/renderApp';
 import { MAX_LISTED_PLACE_COUNT } from '../offline/placeCache';
 import { cacheListedPlaces } from '../stores/placeCacheStore';
+
+enableFakeTimers();
 
 /** `TRAIL` is saved, and `CAMPSITE` has appeared in a search. */
 async function restartOffline() {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import {
   createLakes,
   pressChip,
@@ -9,6 +10,8 @@ import {
 } from '../../test/finderSteps';
 import { pressButton } from '../../test/interactions';
 import * as placeSummaryModule from '../components/places/PlaceSummary';
+
+enableFakeTimers();
 
 /** Seven pins and one cluster of two. */
 const SPREAD_LAKES = [...createLakes(8, 0.06), { ...createLakes(9)[8], lat: 37.4 }];

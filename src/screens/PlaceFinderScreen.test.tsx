@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { CLUSTER_BBOX, rejectRequest } from '../../test/fakes/createPlaceRoutes';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import {
   CAMPSITE,
   createLakes,
@@ -11,6 +12,8 @@ import {
 } from '../../test/finderSteps';
 import { pressButton } from '../../test/interactions';
 import { MAX_MAP_ZOOM } from '../utils/mapCamera';
+
+enableFakeTimers();
 
 function createCellRoute(placeCount: number) {
   const items = [{ lat: TRAIL.lat, lon: TRAIL.lon, placeCount, place: null }];

@@ -1,10 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import { CAMPSITE_PIN, createLakes, renderFinder, TRAIL, TRAIL_PIN } from '../../test/finderSteps';
 import { createSessionFixture, createUserFixture } from '../../test/fixtures/userFixture';
 import { pressButton, pressControl } from '../../test/interactions';
 import { openScreen, restartApp } from '../../test/renderApp';
 import { endSession, startSession } from '../stores/sessionStore';
+
+enableFakeTimers();
 
 const SAVE_LABEL = 'Save Zapata Falls Trail';
 const REMOVE_LABEL = 'Remove Zapata Falls Trail from Saved';

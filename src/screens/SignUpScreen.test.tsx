@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createProblemResponse } from '../../test/fakes/createFakeNetwork';
+import { enableFakeTimers } from '../../test/fakeTimers';
 import { createSessionFixture, createUserFixture } from '../../test/fixtures/userFixture';
 import { fillField, pressButton } from '../../test/interactions';
 import { renderApp, renderScreen, restartApp } from '../../test/renderApp';
+
+enableFakeTimers();
 
 const CARD_SETUP = {
   id: 'setup-1',
