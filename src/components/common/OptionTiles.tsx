@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { createStyleHook } from '../../styles/theme';
 import { radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
+
+/** Four tiles fit in one row at 320 points. Larger text wraps the tiles instead of their words. */
+const MIN_TILE_WIDTH = 60;
 
 interface OptionTilesProps<Value extends string | number> {
   label: string;
@@ -21,8 +25,9 @@ export function OptionTiles<Value extends string | number>({
   isDisabled,
 }: OptionTilesProps<Value>): ReactElement {
   const styles = useStyles();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch">
+    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" isWrapping>
       {options.map((option) => (
         <Touchable
           key={option.value}
@@ -31,7 +36,7 @@ export function OptionTiles<Value extends string | number>({
           aria-checked={option.value === value}
           disabled={isDisabled}
           onPress={() => onChange(option.value)}
-          style={[styles.tile, option.value === value && styles.selected]}
+          style={[styles.tile, { minWidth }, option.value === value && styles.selected]}
         >
           <AppText variant="bodyStrong" color={isDisabled ? 'textMuted' : 'text'} align="center">
             {option.label}
