@@ -24,7 +24,11 @@ test('request trip', async ({ page, phone, screens, server }) => {
   await screens.captureState('request-trip-loading');
   await restoreStalled();
 
+  const referralEstimate = page.waitForResponse((response) =>
+    Boolean(response.request().postData()?.includes('MAYA24')),
+  );
   await phone.fillField('Referral code', 'MAYA24');
+  await referralEstimate;
   await expect(phone.getText(/guides qualify/)).toBeVisible();
   await screens.captureVariants('request-trip');
 
