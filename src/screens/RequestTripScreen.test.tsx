@@ -39,6 +39,7 @@ async function renderRequest({ params = {}, routes = {}, user = {}, estimate = {
 }
 
 async function submitRequest({ network }, label = 'Request now') {
+  await screen.findByRole('button', { name: label, disabled: false });
   await pressButton(label);
   await screen.findByText(/^Searching within/);
   return network.listRequests(CREATE_ROUTE).at(-1).body;
@@ -59,6 +60,12 @@ it('shows the authorization note, the price range and the number of guides', asy
   expect(await screen.findByText('$90 – $120')).toBeOnTheScreen();
   expect(screen.getByText(/4 guides qualify/)).toBeOnTheScreen();
   expect(screen.getByText('Guiding here may require authorization')).toBeOnTheScreen();
+});
+
+it('disables the request until the first estimate has answered', async () => {
+  await renderRequest({ routes: { [ESTIMATE_ROUTE]: () => new Promise(() => {}) } });
+
+  expect(getSubmitButton()).toBeDisabled();
 });
 
 it('sends every field and opens the new trip', async () => {
@@ -99,6 +106,7 @@ it('estimates again for a changed duration', async () => {
 it('repeats the clientId when the explorer retries', async () => {
   const { network } = await renderRequest({ routes: { [CREATE_ROUTE]: rejectRequest } });
 
+  await waitFor(() => expect(getSubmitButton()).toBeEnabled());
   await pressButton('Request now');
   await pressButton('Retry');
 
@@ -109,6 +117,7 @@ it('repeats the clientId when the explorer retries', async () => {
 
 it('opens the trip when its response is lost but its frame arrives', async () => {
   const services = await renderRequest({ routes: { [CREATE_ROUTE]: rejectRequest } });
+  await waitFor(() => expect(getSubmitButton()).toBeEnabled());
   await pressButton('Request now');
   await screen.findByText(/couldn’t reach Trailhail/);
   const { clientId } = services.network.listRequests(CREATE_ROUTE)[0].body;

@@ -34,6 +34,10 @@ export function RequestForm({ place, params }: RequestFormProps): ReactElement {
   const estimate = <EstimateSummary query={estimateQuery} groupSize={draft.groupSize} />;
 
   function getDisabledReason(): string | null {
+    // The second tap of a double tap on the previous screen's footer lands on this button.
+    if (estimateQuery.isLoading) {
+      return 'Checking guides and prices…';
+    }
     if (hasErrorCode(estimateQuery.error, 'outside_service_area')) {
       return 'Guides can be requested only within the United States.';
     }
