@@ -40,9 +40,13 @@ const searchIndexes = sql`
     RETURN prefixes;
   END $$;
 
+  -- GIN tests the columns in this order. A search has many cell keys, so they come last.
   CREATE INDEX places_search_index ON places
-    USING gin (get_cell_keys(lat, lon), get_prefixes(name_words), activities, (ARRAY[land_type]))
+    USING gin (get_prefixes(name_words), activities, (ARRAY[land_type]), get_cell_keys(lat, lon))
     WHERE deleted_at IS NULL;
+  CREATE INDEX places_sample_index ON places
+    USING gin (get_prefixes(name_words), activities, (ARRAY[land_type]))
+    WITH (fastupdate = off) WHERE deleted_at IS NULL AND id / 32 % 64 = 0;
   CREATE INDEX land_units_search_index ON land_units USING gin (get_prefixes(name_words))
     WITH (fastupdate = off) WHERE deleted_at IS NULL;
 `;

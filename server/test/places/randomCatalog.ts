@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../src/db/database.js';
-import { MIN_DENSE_PLACE_COUNT } from '../../src/modules/places/nearestMatches.js';
 import { LAND_TYPES } from '../../src/modules/places/tables.js';
 import { createLandUnitFixture } from '../support/placeFixtures.js';
 
@@ -18,7 +17,7 @@ export const CENTERS = [
 ];
 
 /** Enough for a search to split cells over many levels and to read several batches. */
-const PLACES_PER_CENTER = 4 * MIN_DENSE_PLACE_COUNT;
+const PLACES_PER_CENTER = 8000;
 
 /** Coordinates are rounded, so that many places tie on distance or lie on the edge of a cell. */
 export async function insertRandomCatalog(db: Database, seed: number) {

@@ -22,7 +22,7 @@ export interface SearchArea {
 
 interface QueueEntry {
   cell: Cell;
-  placeCount: number;
+  rowCount: number;
   /** No place in the cell is nearer than this. */
   minDistanceM: number;
 }
@@ -34,7 +34,7 @@ interface QueueEntry {
 export class CellQueue {
   private readonly entries: QueueEntry[] = [];
 
-  /** `denseCellCounts` maps the key of each cell that is worth splitting to its place count. */
+  /** `denseCellCounts` maps the key of each cell that is worth splitting to its row count. */
   constructor(
     private readonly area: SearchArea,
     private readonly denseCellCounts: Map<number, number>,
@@ -42,11 +42,11 @@ export class CellQueue {
     this.enqueueCell(ROOT_CELL, this.getDenseCount(ROOT_CELL) ?? 0);
   }
 
-  /** Removes the nearest cells within `maxDistanceM`, until they hold `batchSize` places. */
+  /** Removes the nearest cells within `maxDistanceM`, until they hold `batchSize` rows. */
   dequeueBatch(batchSize: number, maxDistanceM: number): Cell[] {
     const cells: Cell[] = [];
-    let placeCount = 0;
-    while (placeCount < batchSize) {
+    let rowCount = 0;
+    while (rowCount < batchSize) {
       const entry = this.entries[0];
       if (!entry || entry.minDistanceM > maxDistanceM) {
         break;
@@ -57,7 +57,7 @@ export class CellQueue {
         this.enqueueChildren(entry);
       } else {
         cells.push(entry.cell);
-        placeCount += entry.placeCount;
+        rowCount += entry.rowCount;
       }
     }
     return cells;
@@ -67,18 +67,18 @@ export class CellQueue {
     return this.denseCellCounts.get(getCellKey(cell));
   }
 
-  /** The children that are not dense share the parent's remaining places equally. */
+  /** The children that are not dense share the parent's remaining rows equally. */
   private enqueueChildren(parent: QueueEntry): void {
     const children = getChildCells(parent.cell);
     const denseCounts = children.flatMap((child) => this.getDenseCount(child) ?? []);
-    const remainingCount = denseCounts.reduce((rest, count) => rest - count, parent.placeCount);
+    const remainingCount = denseCounts.reduce((rest, count) => rest - count, parent.rowCount);
     const estimatedCount = remainingCount / (children.length - denseCounts.length);
     for (const child of children) {
       this.enqueueCell(child, this.getDenseCount(child) ?? estimatedCount);
     }
   }
 
-  private enqueueCell(cell: Cell, placeCount: number): void {
+  private enqueueCell(cell: Cell, rowCount: number): void {
     const { origin, bbox, minDistanceM } = this.area;
     const boxes = splitAtAntimeridian(bbox)
       .map((box) => intersectBoxes(box, getCellBox(cell)))
@@ -88,7 +88,7 @@ export class CellQueue {
       return;
     }
     const distanceM = Math.min(...boxes.map((box) => calculateMinDistanceM(origin, box)));
-    this.entries.push({ cell, placeCount, minDistanceM: distanceM - DISTANCE_TOLERANCE_M });
+    this.entries.push({ cell, rowCount, minDistanceM: distanceM - DISTANCE_TOLERANCE_M });
     this.entries.sort((first, second) => first.minDistanceM - second.minDistanceM);
   }
 }

@@ -12,6 +12,10 @@ export interface PlaceFilters {
   landTypes: LandType[];
 }
 
+export function hasFilters({ activities, landTypes }: PlaceFilters): boolean {
+  return activities.length > 0 || landTypes.length > 0;
+}
+
 export function joinConditions(conditions: Condition[]): Condition {
   return sql`${sql.join([sql`true`, ...conditions], sql` AND `)}`;
 }
@@ -26,7 +30,7 @@ export function createFilterCondition({ activities, landTypes }: PlaceFilters): 
 
 /** Selects the rows of `place_cell_counts` that add up to the places that match `filters`. */
 export function createFacetCondition(filters: PlaceFilters): Condition {
-  if (filters.activities.length === 0 && filters.landTypes.length === 0) {
+  if (!hasFilters(filters)) {
     return sql`facet_id = 0`;
   }
   // IS TRUE makes the subquery a hash lookup. As a join, it can be scanned again for every row.

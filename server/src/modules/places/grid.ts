@@ -22,9 +22,9 @@ export function getCellY(lat: number, level: number): number {
   return Math.floor(((lat + 90) / 360) * 2 ** level);
 }
 
-/** The key is unique across levels. */
+/** The key is unique across the levels up to `MAX_COUNTED_LEVEL`. */
 export function getCellKey({ level, x, y }: Cell): number {
-  return 4 ** level + y * 2 ** level + x;
+  return (1 << (2 * level)) + (y << level) + x;
 }
 
 export function getCellBox({ level, x, y }: Cell): BoundingBox {

@@ -2,14 +2,8 @@ import type { Database } from '../../db/database.js';
 import { createPage } from '../../http/pagination.js';
 import type { Coordinates } from '../routing/distance.js';
 import { type BoundingBox, getBoxCenter, WORLD_BOX } from './boundingBox.js';
-import type { PlaceFilters } from './filterSql.js';
-import {
-  getQueryTerms,
-  getTypoVariants,
-  listFallbacks,
-  type PrefixDictionary,
-  type PrefixGroups,
-} from './nameRules.js';
+import { hasFilters, type PlaceFilters } from './filterSql.js';
+import { getQueryTerms, getTypoVariants, listFallbacks, type PrefixGroups } from './nameRules.js';
 import { findNearestMatches, type Match, type MatchSearch } from './nearestMatches.js';
 import { readPrefixDictionary } from './prefixDictionary.js';
 import { findPlacesByIds } from './queries.js';
@@ -47,7 +41,7 @@ async function findMatches(
   }
 
   const typedGroups = terms.map((term) => [term]);
-  const typedSearch = createMatchSearch(search, typedGroups, await readPrefixDictionary(db, terms));
+  const typedSearch = createMatchSearch(search, typedGroups);
   const typedMatches = await findMatchesIfNameExists(db, typedSearch);
   if (typedMatches) {
     return { matches: typedMatches, isQueryCorrected: false };
@@ -55,7 +49,7 @@ async function findMatches(
 
   const dictionary = await readPrefixDictionary(db, [...terms, ...terms.flatMap(getTypoVariants)]);
   for (const prefixGroups of listFallbacks(terms, dictionary)) {
-    const fallbackSearch = createMatchSearch(search, prefixGroups, dictionary);
+    const fallbackSearch = createMatchSearch(search, prefixGroups);
     const matches = await findMatchesIfNameExists(db, fallbackSearch);
     if (matches) {
       return { matches, isQueryCorrected: true };
@@ -67,17 +61,13 @@ async function findMatches(
 function createMatchSearch(
   { activities, landTypes, bbox, origin, after, limit }: PlaceSearch,
   prefixGroups: PrefixGroups,
-  dictionary: PrefixDictionary,
 ): MatchSearch {
-  const countWords = (prefixes: string[]): number =>
-    prefixes.reduce((sum, prefix) => sum + (dictionary.get(prefix)?.prefixCount ?? 0), 0);
   return {
     activities,
     landTypes,
     origin: origin ?? (bbox ? getBoxCenter(bbox) : UNITED_STATES_CENTER),
     bbox: bbox ?? WORLD_BOX,
     prefixGroups,
-    maxNameMatchCount: Math.min(...prefixGroups.map(countWords)),
     after,
     limit: limit + 1,
   };
@@ -91,12 +81,12 @@ async function findMatchesIfNameExists(
   db: Database,
   search: MatchSearch,
 ): Promise<Match[] | undefined> {
-  const { prefixGroups, activities, landTypes, bbox, after } = search;
+  const { prefixGroups, bbox, after } = search;
   const matches = await findNearestMatches(db, search);
   if (matches.length > 0 || prefixGroups.length === 0) {
     return matches;
   }
-  if (activities.length === 0 && landTypes.length === 0 && bbox === WORLD_BOX && !after) {
+  if (!hasFilters(search) && bbox === WORLD_BOX && !after) {
     return undefined;
   }
   const unrestricted = { activities: [], landTypes: [], bbox: WORLD_BOX, after: undefined };
