@@ -102,3 +102,16 @@ it('disables "Keep my account" once the deletion is sent', async () => {
     expect(screen.getByRole('button', { name: 'Keep my account' })).toBeDisabled(),
   );
 });
+
+it("erases the user's stored data after a deletion whose response was lost", async () => {
+  const routes = { 'DELETE /me': () => Promise.reject(new Error('connection lost')) };
+  const { network, storage } = await renderProfile({ routes });
+  await pressButton('Delete account');
+  await pressButton('Delete forever');
+  await screen.findByText(/We couldn’t reach Trailhail/);
+  network.routes['DELETE /me'] = createProblemResponse(401);
+
+  await pressButton('Delete forever');
+
+  await waitFor(() => expect(JSON.stringify([...storage.values])).not.toContain('user-1'));
+});

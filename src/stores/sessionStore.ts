@@ -7,6 +7,8 @@ export interface Session {
   emergencyToken: string;
   user: User;
   hasSkippedCard: boolean;
+  /** A deletion request got no response, so a refused token means that it succeeded. */
+  isDeletionUnconfirmed?: boolean;
 }
 
 export const useSessionStore = create<{ session: Session | null }>(() => ({ session: null }));
@@ -35,7 +37,20 @@ export function skipCardStep(): void {
 }
 
 export function expireSession(): void {
-  updateSession({ token: null });
+  if (useSessionStore.getState().session?.isDeletionUnconfirmed) {
+    endSession();
+  } else {
+    updateSession({ token: null });
+  }
+}
+
+export function markDeletionUnconfirmed(): void {
+  // The socket can report the revoked token before the request times out.
+  if (getSessionToken() === null) {
+    endSession();
+  } else {
+    updateSession({ isDeletionUnconfirmed: true });
+  }
 }
 
 export function endSession(): void {

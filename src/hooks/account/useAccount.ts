@@ -1,8 +1,14 @@
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { deleteUser, fetchUser, revokeToken } from '../../lib/account';
+import { NetworkError } from '../../lib/apiErrors';
 import { showToast } from '../../lib/toast';
-import { endSession, getSessionToken, setSessionUser } from '../../stores/sessionStore';
+import {
+  endSession,
+  getSessionToken,
+  markDeletionUnconfirmed,
+  setSessionUser,
+} from '../../stores/sessionStore';
 import { useApi } from '../useApi';
 
 export const USER_QUERY_KEY = ['user'];
@@ -42,6 +48,11 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
     onSuccess() {
       endSession();
       showToast('Your account has been deleted.');
+    },
+    onError(error) {
+      if (error instanceof NetworkError) {
+        markDeletionUnconfirmed();
+      }
     },
   });
 }
