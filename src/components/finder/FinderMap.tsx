@@ -11,7 +11,7 @@ import { SOS_BUTTON_SIZE } from '../emergency/SosButton';
 import { LandTintOverlay } from '../map/LandTintOverlay';
 import { MapCanvas, type MapCanvasHandle } from '../map/MapCanvas';
 import { UserPositionOverlay } from '../map/UserPositionOverlay';
-import { StatusBarScrim } from '../places/StatusBarScrim';
+import { StatusBarScrim } from '../common/StatusBarScrim';
 import { FINDER_HEADER_HEIGHT } from './FinderHeader';
 import { ResultMarkers } from './ResultMarkers';
 

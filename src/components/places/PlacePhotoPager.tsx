@@ -8,7 +8,7 @@ import { radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { PlaceArtwork } from './PlaceArtwork';
 import { PlacePhoto } from './PlacePhoto';
-import { StatusBarScrim } from './StatusBarScrim';
+import { StatusBarScrim } from '../common/StatusBarScrim';
 
 /** Shows the place's photos, or its artwork when it has none or they cannot load. */
 export function PlacePhotoPager({ place, height }: { place: Place; height: number }): ReactElement {
