@@ -30,6 +30,8 @@ export function createDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    // A new connection has no prepared statements or cached catalog, so idle ones stay open.
+    idleTimeoutMillis: 0,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
