@@ -6,6 +6,7 @@ import {
   intersectBoxes,
   splitAtAntimeridian,
 } from './boundingBox.js';
+import type { DenseCellCounts } from './denseCells.js';
 import { type Cell, getCellBox, getCellKey, getChildCells, ROOT_CELL } from './grid.js';
 
 /** Absorbs rounding differences between the distances of cells and those computed in SQL. */
@@ -34,10 +35,9 @@ interface QueueEntry {
 export class CellQueue {
   private readonly entries: QueueEntry[] = [];
 
-  /** `denseCellCounts` maps the key of each cell that is worth splitting to its row count. */
   constructor(
     private readonly area: SearchArea,
-    private readonly denseCellCounts: Map<number, number>,
+    private readonly denseCellCounts: DenseCellCounts,
   ) {
     this.enqueueCell(ROOT_CELL, this.getDenseCount(ROOT_CELL) ?? 0);
   }
@@ -76,6 +76,7 @@ export class CellQueue {
     for (const child of children) {
       this.enqueueCell(child, this.getDenseCount(child) ?? estimatedCount);
     }
+    this.entries.sort((first, second) => first.minDistanceM - second.minDistanceM);
   }
 
   private enqueueCell(cell: Cell, rowCount: number): void {
@@ -89,6 +90,5 @@ export class CellQueue {
     }
     const distanceM = Math.min(...boxes.map((box) => calculateMinDistanceM(origin, box)));
     this.entries.push({ cell, rowCount, minDistanceM: distanceM - DISTANCE_TOLERANCE_M });
-    this.entries.sort((first, second) => first.minDistanceM - second.minDistanceM);
   }
 }

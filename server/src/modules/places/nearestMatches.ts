@@ -4,15 +4,11 @@ import type { Database } from '../../db/database.js';
 import { type Coordinates, METERS_PER_DEGREE } from '../routing/distance.js';
 import type { BoundingBox } from './boundingBox.js';
 import { CellQueue } from './cellQueue.js';
-import {
-  createBoxCondition,
-  createFilterCondition,
-  createNameCondition,
-  type PlaceFilters,
-} from './filterSql.js';
+import { type Condition, createBoxCondition, type PlaceFilters } from './filterSql.js';
 import { type Cell, getIndexKeys, ROOT_CELL } from './grid.js';
 import type { PrefixGroups } from './nameRules.js';
-import { planSearch, type SearchPlan } from './searchPlan.js';
+import { buildSearchCondition } from './searchConditions.js';
+import { planSearch } from './searchPlan.js';
 
 const BATCH_GROWTH_FACTOR = 2;
 
@@ -36,7 +32,10 @@ export interface MatchSearch extends PlaceFilters {
  */
 export async function findNearestMatches(db: Database, search: MatchSearch): Promise<Match[]> {
   const { origin, bbox, after, limit } = search;
-  const plan = await planSearch(db, search.prefixGroups, search);
+  const [plan, condition] = await Promise.all([
+    planSearch(db, search.prefixGroups, search),
+    buildSearchCondition(db, search.prefixGroups, search),
+  ]);
   const area = { origin, bbox, minDistanceM: after?.distanceM ?? 0 };
   const queue = new CellQueue(area, plan.denseCellCounts);
   let batchSize = plan.firstBatchSize;
@@ -44,7 +43,7 @@ export async function findNearestMatches(db: Database, search: MatchSearch): Pro
   let matches: Match[] = [];
 
   while (cells.length > 0) {
-    const batchMatches = await findMatchesInCells(db, search, plan, cells);
+    const batchMatches = await findMatchesInCells(db, search, condition, cells);
     matches = [...matches, ...batchMatches].sort(compareMatches).slice(0, limit);
     if (matches.length < limit) {
       batchSize *= BATCH_GROWTH_FACTOR;
@@ -61,17 +60,13 @@ function compareMatches(first: Match, second: Match): number {
 async function findMatchesInCells(
   db: Database,
   search: MatchSearch,
-  plan: SearchPlan,
+  condition: Condition,
   cells: Cell[],
 ): Promise<Match[]> {
   const { origin, after = { distanceM: -1, id: 0 } } = search;
   const cellCondition = cells.includes(ROOT_CELL)
     ? sql`true`
     : sql`get_cell_keys(lat, lon) && ${cells.flatMap(getIndexKeys)}`;
-  // IS TRUE keeps a condition out of the index scan.
-  const filterCondition = plan.isNameRare
-    ? sql`(${createFilterCondition(search)}) IS TRUE`
-    : createFilterCondition(search);
 
   // The haversine formula in plain arithmetic is several times faster than ST_DistanceSphere.
   const { rows } = await sql<Match>`
@@ -83,8 +78,7 @@ async function findMatchesInCells(
       FROM places
       WHERE deleted_at IS NULL
         AND ${cellCondition}
-        AND ${createNameCondition(search.prefixGroups)}
-        AND ${filterCondition}
+        AND ${condition}
         AND ${createBoxCondition(search.bbox)}
     )
     SELECT distance_m, id FROM matches

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
+import { type DenseCellCounts, getDenseCellCounts, MIN_DENSE_PLACE_COUNT } from './denseCells.js';
 import {
   type Condition,
   createFilterCondition,
@@ -21,20 +22,16 @@ const MAX_SAMPLE_SIZE = 1500;
 /** With fewer sampled matches, reading every match is quicker than narrowing the index scan. */
 const MIN_SAMPLE_SIZE = 24;
 
-/** A cell with fewer places, or fewer estimated matches, is read whole. */
-const MIN_DENSE_PLACE_COUNT = 2000;
+/** A cell with fewer estimated matches is read whole. */
 const MIN_DENSE_MATCH_COUNT = 2 * SAMPLE_INTERVAL;
 
 /** A cell of level `MAX_COUNTED_LEVEL`. */
 type SampledCell = [x: number, y: number];
 
 /** A plan decides how fast a search is, never what it finds. */
-export interface SearchPlan {
-  /** The rows that a scan would read, by the key of each cell that is worth splitting. */
-  denseCellCounts: Map<number, number>;
+interface SearchPlan {
+  denseCellCounts: DenseCellCounts;
   firstBatchSize: number;
-  /** The filters are tested on the name's few matches instead of being read from the index. */
-  isNameRare: boolean;
 }
 
 /** Runs the search on a sample of the places, which shows how many match and where they are. */
@@ -43,38 +40,27 @@ export async function planSearch(
   prefixGroups: PrefixGroups,
   filters: PlaceFilters,
 ): Promise<SearchPlan> {
-  const hasName = prefixGroups.length > 0;
-  if (!hasName && !hasFilters(filters)) {
+  if (prefixGroups.length === 0 && !hasFilters(filters)) {
     return planByPlaceCounts(db);
   }
-  const nameCondition = createNameCondition(prefixGroups);
-  const condition = joinConditions([nameCondition, createFilterCondition(filters)]);
-  const sample = await readSample(db, condition, MAX_SAMPLE_SIZE);
+  const conditions = [createNameCondition(prefixGroups), createFilterCondition(filters)];
+  const sample = await readSample(db, joinConditions(conditions));
   if (sample.length === MAX_SAMPLE_SIZE) {
     return planByPlaceCounts(db);
   }
   if (sample.length >= MIN_SAMPLE_SIZE) {
     return planBySample(sample);
   }
-
-  const isNameRare =
-    hasName &&
-    hasFilters(filters) &&
-    (await readSample(db, nameCondition, MIN_SAMPLE_SIZE)).length < MIN_SAMPLE_SIZE;
-  return { denseCellCounts: new Map(), firstBatchSize: Infinity, isNameRare };
+  return { denseCellCounts: new Map(), firstBatchSize: Infinity };
 }
 
-async function readSample(
-  db: Database,
-  condition: Condition,
-  limit: number,
-): Promise<SampledCell[]> {
+async function readSample(db: Database, condition: Condition): Promise<SampledCell[]> {
   const { rows } = await sql<{ cells: SampledCell[] | null }>`
     SELECT to_json(array_agg(
       ARRAY[get_cell_x(lon, ${MAX_COUNTED_LEVEL}), get_cell_y(lat, ${MAX_COUNTED_LEVEL})]
     )) AS cells
     FROM (
-      SELECT lat, lon FROM places WHERE ${sampleCondition} AND ${condition} LIMIT ${limit}
+      SELECT lat, lon FROM places WHERE ${sampleCondition} AND ${condition} LIMIT ${MAX_SAMPLE_SIZE}
     ) AS sample
   `.execute(db);
   return rows[0]?.cells ?? [];
@@ -92,19 +78,9 @@ function planBySample(sample: SampledCell[]): SearchPlan {
   return {
     denseCellCounts: new Map([...counts].filter(([, count]) => count >= MIN_DENSE_MATCH_COUNT)),
     firstBatchSize: 2 * MIN_DENSE_MATCH_COUNT,
-    isNameRare: false,
   };
 }
 
 async function planByPlaceCounts(db: Database): Promise<SearchPlan> {
-  const { rows } = await sql<{ counts: [cellKey: number, placeCount: number][] | null }>`
-    SELECT to_json(array_agg(ARRAY[get_cell_key(level, x, y), place_count])) AS counts
-    FROM place_cell_counts
-    WHERE facet_id = 0 AND place_count >= ${MIN_DENSE_PLACE_COUNT} AND level < ${MAX_COUNTED_LEVEL}
-  `.execute(db);
-  return {
-    denseCellCounts: new Map(rows[0]?.counts),
-    firstBatchSize: MIN_DENSE_PLACE_COUNT,
-    isNameRare: false,
-  };
+  return { denseCellCounts: await getDenseCellCounts(db), firstBatchSize: MIN_DENSE_PLACE_COUNT };
 }
