@@ -15,7 +15,8 @@ async function deletePartialLoad(db: Database): Promise<void> {
   const emails = testLogins.map((login) => login.email);
   const guideIds = guides.map((guide) => guide.id);
   const userIds = db.selectFrom('users').select('id').where('email', 'in', emails);
-  await db.deleteFrom('charges').where('userId', 'in', userIds).execute();
+  const tripIds = db.selectFrom('trips').select('id').where('userId', 'in', userIds);
+  await db.deleteFrom('charges').where('tripId', 'in', tripIds).execute();
   await db.deleteFrom('users').where('id', 'in', userIds).execute();
   await db.deleteFrom('guides').where('id', 'in', guideIds).execute();
 }

@@ -91,7 +91,7 @@ async function recordChargeResult(
     .set(
       isDeclined
         ? { status: 'failed', declineMessage: result.declineMessage }
-        : { status: 'succeeded' },
+        : { status: 'succeeded', userId: null },
     )
     .where('id', '=', charge.id)
     .where('status', '=', 'pending')

@@ -6,7 +6,7 @@ export type ChargeStatus = 'pending' | 'succeeded' | 'failed';
 interface ChargeTable {
   /** Also the idempotency key at the processor, so retrying a declined charge takes a new row. */
   id: Generated<string>;
-  /** Null after account deletion. */
+  /** The user who owes the charge. Null once it has succeeded, and after account deletion. */
   userId: string | null;
   tripId: string;
   kind: ChargeKind;
