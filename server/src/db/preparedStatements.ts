@@ -1,4 +1,4 @@
-import { type PostgresPool, type PostgresPoolClient, sql } from 'kysely';
+import { type PostgresPool, type PostgresPoolClient, type RawBuilder, sql } from 'kysely';
 import type pg from 'pg';
 
 const PREPARED_COMMENT = '/* prepared */';
@@ -9,6 +9,15 @@ const RESULT_TYPE_CHANGED_SQLSTATE = '0A000';
  * The statement must inline no varying value, because a connection keeps every distinct text.
  */
 export const PREPARED = sql.raw(PREPARED_COMMENT);
+
+/** Hides the length of `values` from PostgreSQL, which plans again for every short array. */
+export function createArrayParameter<Value>(
+  values: Value[],
+  elementType: 'bigint' | 'text' | 'uuid',
+): RawBuilder<Value[]> {
+  const arrayType = sql.raw(`${elementType}[]`);
+  return sql`(SELECT ${values}::${arrayType})::${arrayType}`;
+}
 
 const statementNamesByText = new Map<string, string>();
 

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type AliasedRawBuilder, sql } from 'kysely';
 
 import type { Database } from '../db/database.js';
 import { PREPARED } from '../db/preparedStatements.js';
@@ -58,21 +58,19 @@ export async function publishEvents(db: Database, events: RealtimeEvent[]): Prom
   `.execute(db);
 }
 
-/** `previousTrip` is null for a new trip. */
-export function publishTripUpdate(
-  db: Database,
-  previousTrip: TripRow | null,
-  trip: TripRow,
-): Promise<void> {
-  const { id: tripId, userId, guideId, version } = trip;
-  const notificationReason = previousTrip && selectNotificationReason(previousTrip, trip);
-  return publishEvents(db, [
-    { type: 'trip', tripId, userId, guideId, version, notificationReason },
-  ]);
+/**
+ * A RETURNING column that publishes `event` as `publishEvents` does, if the statement writes its
+ * row. It saves a frequent write its second round trip.
+ */
+export function selectPublication(event: RealtimeEvent): AliasedRawBuilder<unknown, 'publication'> {
+  return sql`pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.as('publication');
 }
 
-export function publishOffer(db: Database, offer: Offer): Promise<void> {
-  return publishEvents(db, [{ type: 'offer', tripId: offer.tripId, offer }]);
+/** `previousTrip` is null for a new trip. */
+export function createTripEvent(previousTrip: TripRow | null, trip: TripRow): TripEvent {
+  const { id: tripId, userId, guideId, version } = trip;
+  const notificationReason = previousTrip && selectNotificationReason(previousTrip, trip);
+  return { type: 'trip', tripId, userId, guideId, version, notificationReason };
 }
 
 /** Makes every instance close those of the user's sockets whose token is no longer valid. */

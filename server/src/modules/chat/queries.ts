@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database.js';
 import { PREPARED } from '../../db/preparedStatements.js';
 import { createPage, type Page } from '../../http/pagination.js';
-import { publishEvents } from '../../realtime/events.js';
+import { selectPublication } from '../../realtime/events.js';
 import type { TripRow } from '../trips/tables.js';
 import type { MessageListQuery } from './schemas.js';
 import type { MessageRow } from './tables.js';
@@ -21,17 +23,17 @@ export async function insertMessage(
   const nextSequence = sql<number>`(
     SELECT coalesce(max(sequence), 0) + 1 FROM messages WHERE trip_id = ${tripId}
   )`;
-  const message = await transaction
+  const messageId = randomUUID();
+  const { senderRole } = newMessage;
+  const isAcceptance = senderRole === 'system' && status === 'accepted';
+  const event = { messageId, senderRole, tripId, userId, guideId, isAcceptance };
+  const { publication, ...message } = await transaction
     .insertInto('messages')
-    .values({ ...newMessage, tripId, sequence: nextSequence })
+    .values({ ...newMessage, id: messageId, tripId, sequence: nextSequence })
     .returningAll()
+    .returning(selectPublication({ type: 'message', ...event }))
     .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
-  const { id: messageId, senderRole } = message;
-  const isAcceptance = senderRole === 'system' && status === 'accepted';
-  await publishEvents(transaction, [
-    { type: 'message', messageId, senderRole, tripId, userId, guideId, isAcceptance },
-  ]);
   return message;
 }
 

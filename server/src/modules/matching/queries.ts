@@ -1,25 +1,32 @@
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
 import { PREPARED } from '../../db/preparedStatements.js';
 import { createPage, type Page } from '../../http/pagination.js';
-import type { OfferListQuery } from './schemas.js';
+import { selectPublication } from '../../realtime/events.js';
+import { type OfferListQuery, serializeOffer } from './schemas.js';
 import type { OfferRow, OfferStatus } from './tables.js';
 
-/** Returns undefined when a concurrent transaction gave the guide another trip's offer. */
-export function insertPendingOffer(
+/** Stores and publishes an offer. Returns false when the guide already holds another trip's. */
+export async function insertPendingOffer(
   db: Database,
-  offer: Omit<OfferRow, 'id' | 'status'>,
-): Promise<OfferRow | undefined> {
-  return db
+  fields: Omit<OfferRow, 'id' | 'status'>,
+): Promise<boolean> {
+  const offer: OfferRow = { ...fields, id: randomUUID(), status: 'pending' };
+  const insertedRow = await db
     .insertInto('offers')
-    .values({ ...offer, status: 'pending' })
+    .values(offer)
     .onConflict((conflict) =>
       conflict.column('guideId').where('status', '=', sql.lit('pending')).doNothing(),
     )
-    .returningAll()
+    .returning(
+      selectPublication({ type: 'offer', tripId: offer.tripId, offer: serializeOffer(offer) }),
+    )
     .modifyEnd(PREPARED)
     .executeTakeFirst();
+  return insertedRow !== undefined;
 }
 
 export function findOffer(db: Database, id: string): Promise<OfferRow | undefined> {

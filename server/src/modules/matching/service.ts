@@ -1,6 +1,5 @@
 import { addMilliseconds } from '../../clock.js';
 import type { DatabaseTransaction } from '../../db/database.js';
-import { publishOffer } from '../../realtime/events.js';
 import type { TripRow } from '../trips/tables.js';
 import {
   postponeDeadlines,
@@ -12,7 +11,6 @@ import {
 import { rankCandidates } from './candidates.js';
 import { insertPendingOffer, updatePendingOffer } from './queries.js';
 import { retryMatchingNearGuide } from './retries.js';
-import { serializeOffer } from './schemas.js';
 import { MATCHING_TIMEOUT_MS, OFFER_TIMEOUT_MS, RETRY_INTERVAL_MS } from './timeouts.js';
 
 // Every function here takes a trip that the caller's transaction has locked.
@@ -45,17 +43,16 @@ async function makeNextOffer(
 
   const remainingMs = Number(trip.matchingExpiresAt) - now.getTime();
   const expiresAt = addMilliseconds(now, Math.min(OFFER_TIMEOUT_MS, remainingMs));
-  const offer = await insertPendingOffer(transaction, {
+  const isOffered = await insertPendingOffer(transaction, {
     tripId: trip.id,
     guideId: bestGuideId,
     createdAt: now,
     expiresAt,
   });
-  if (!offer) {
+  if (!isOffered) {
     // Another trip's offer has committed, so the next ranking skips this guide.
     return makeNextOffer(transaction, trip, now);
   }
-  await publishOffer(transaction, serializeOffer(offer));
   return {
     eligibleGuideCount,
     offerCount: offerCount + 1,

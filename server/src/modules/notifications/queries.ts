@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 
 /** Returns the name by which messages and notifications refer to a guide: the first name. */
 export async function getGuideDisplayName(db: Database, guideId: string | null): Promise<string> {
@@ -6,6 +7,7 @@ export async function getGuideDisplayName(db: Database, guideId: string | null):
     .selectFrom('guides')
     .select('name')
     .where('id', '=', guideId)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return guide?.name.split(' ')[0] ?? 'Your guide';
 }

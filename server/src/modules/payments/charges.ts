@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { ChargeKind, ChargeRow, ChargeStatus } from './tables.js';
 
 export interface NewCharge {
@@ -46,6 +47,7 @@ export function listUnpaidCharges(db: Database, userId: string): Promise<ChargeR
     .where('kind', '!=', 'tip')
     .where('isSuperseded', '=', false)
     .orderBy('tripId')
+    .modifyEnd(PREPARED)
     .execute();
 }
 

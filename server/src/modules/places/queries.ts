@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
+import { createArrayParameter, PREPARED } from '../../db/preparedStatements.js';
 import { calculateDistanceM, type Coordinates, METERS_PER_MILE } from '../routing/distance.js';
 import type { LandUnit, Place } from './schemas.js';
 
@@ -24,9 +25,10 @@ export async function findPlacesByIds(
       elevation_gain_ft, parking_distance_mi, time_zone, land_unit_id::text, land_type,
       (SELECT ${landUnitJson} FROM land_units WHERE land_units.id = land_unit_id) AS land_unit,
       deleted_at IS NOT NULL AS is_removed
-    FROM unnest(${placeIds}::bigint[]) WITH ORDINALITY AS requested (id, index)
+    FROM unnest(${createArrayParameter(placeIds, 'bigint')}) WITH ORDINALITY AS requested (id, index)
     JOIN places USING (id)
     ORDER BY index
+    ${PREPARED}
   `.execute(db);
   return rows.map((row) => ({
     ...row,

@@ -1,4 +1,5 @@
 import type { DatabaseTransaction } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import type { Coordinates } from '../routing/distance.js';
 import { findRoute } from '../routing/service.js';
 import { isTerminalStatus } from '../trips/status.js';
@@ -20,6 +21,7 @@ async function startTracking(
     .where('id', '=', trip.guideId)
     .where('lat', 'is not', null)
     .$narrowType<Coordinates>()
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow(() => new Error(`guide ${trip.guideId} has no position`));
   const origin = { lat: guide.lat, lon: guide.lon };
   const route = await findRoute(transaction, origin, { lat: trip.placeLat, lon: trip.placeLon });
@@ -37,6 +39,7 @@ async function startTracking(
       speedHistory: JSON.stringify(speedHistory),
       nextRerouteAt: now,
     })
+    .modifyEnd(PREPARED)
     .execute();
 }
 

@@ -1,5 +1,5 @@
 import type { Database, DatabaseTransaction } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { createArrayParameter, PREPARED } from '../../db/preparedStatements.js';
 import type { Route } from '../routing/service.js';
 import type { GuideLocation, RouteGeometry } from './schemas.js';
 import type { TripRouteRow } from './tables.js';
@@ -20,7 +20,7 @@ export async function findTripTracking(
     .innerJoin('tripRoutes', 'tripRoutes.id', 'routeId')
     .select(['tripTracking.tripId', 'guideLocation'])
     .select(['geometry as routeGeometry', 'driveSeconds as routeDriveSeconds'])
-    .where((eb) => eb('tripTracking.tripId', '=', eb.fn.any(eb.val(tripIds))))
+    .where((eb) => eb('tripTracking.tripId', '=', eb.fn.any(createArrayParameter(tripIds, 'uuid'))))
     .modifyEnd(PREPARED)
     .execute();
   return new Map(rows.map(({ tripId, ...tracking }) => [tripId, tracking]));
@@ -44,6 +44,7 @@ export async function insertTripRoute(
     .insertInto('tripRoutes')
     .values({ ...route, tripId, geometry: JSON.stringify(route.geometry) })
     .returning('id')
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   return id;
 }

@@ -2,7 +2,7 @@ import type { DatabaseTransaction } from '../../db/database.js';
 import { PREPARED } from '../../db/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createValidationError, type FieldError, ProblemError } from '../../http/problem.js';
-import { publishTripUpdate } from '../../realtime/events.js';
+import { createTripEvent, publishEvents } from '../../realtime/events.js';
 import { UNKNOWN_REFERRAL_CODE_MESSAGE } from '../guides/service.js';
 import { startMatching } from '../matching/service.js';
 import { isPaymentBlocked } from '../payments/charges.js';
@@ -127,7 +127,7 @@ export function createTrip(
       .modifyEnd(PREPARED)
       .executeTakeFirstOrThrow();
     if (scheduledFor) {
-      await publishTripUpdate(transaction, null, trip);
+      await publishEvents(transaction, [createTripEvent(null, trip)]);
       return trip;
     }
     return startMatching(transaction, trip, 'start_matching', now);

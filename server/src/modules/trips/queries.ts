@@ -1,4 +1,7 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import type { TripListQuery } from './requestSchemas.js';
 import { ACTIVE_STATUSES, TERMINAL_STATUSES } from './status.js';
@@ -19,6 +22,7 @@ export function findTripRow(
     .selectFrom('trips')
     .selectAll()
     .where((eb) => eb.and(key))
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 
@@ -31,7 +35,13 @@ export async function countTrips(
     .selectFrom('trips')
     .select(db.fn.countAll<number>().as('tripCount'))
     .where('userId', '=', userId)
-    .where('status', 'in', STATUSES_BY_FILTER[filter])
+    // Literals let the prepared plan use the partial index of active trips.
+    .where(
+      'status',
+      'in',
+      STATUSES_BY_FILTER[filter].map((status) => sql.lit(status)),
+    )
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   return tripCount;
 }

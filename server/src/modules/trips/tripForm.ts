@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import { createValidationError, ProblemError } from '../../http/problem.js';
 import { isInUnitedStates } from '../catalog/unitedStates.js';
 import { formatGeography } from '../guides/expressions.js';
@@ -33,6 +34,7 @@ async function getBookablePlace(
     .select(['lat', 'lon', 'activities'])
     .where('id', '=', placeId)
     .where('deletedAt', 'is', null)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (!place) {
     throw createValidationError([

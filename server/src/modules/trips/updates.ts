@@ -1,18 +1,16 @@
-import type { Updateable } from 'kysely';
-
 import type { DatabaseTransaction } from '../../db/database.js';
 import { PREPARED } from '../../db/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
-import { publishTripUpdate } from '../../realtime/events.js';
+import { createTripEvent, selectPublication } from '../../realtime/events.js';
 import { insertStatusMessage } from '../chat/systemMessages.js';
 import { retryMatchingNearGuide } from '../matching/retries.js';
 import { updateTracking } from '../tracking/lifecycle.js';
 import { ASSIGNED_STATUSES, type TripStatus } from './status.js';
-import type { TripRow, TripTable } from './tables.js';
+import type { TripProgress, TripRow } from './tables.js';
 import { getNextStatus, type TripAction } from './transitions.js';
 
-export type TripChanges = Omit<Updateable<TripTable>, 'status' | 'version'>;
+export type TripChanges = Partial<TripProgress>;
 
 export type LockedTripCallback<Result> = (
   transaction: DatabaseTransaction,
@@ -52,16 +50,21 @@ export function changeTrip<Result>(
 async function writeNextVersion(
   transaction: DatabaseTransaction,
   previous: TripRow,
-  changes: Updateable<TripTable>,
+  changes: TripChanges & { status?: TripStatus },
 ): Promise<TripRow> {
-  const trip = await transaction
+  const version = previous.version + 1;
+  // The lock keeps every other column as it was read.
+  const trip = { ...previous, ...changes, version };
+  await transaction
     .updateTable('trips')
-    .set({ ...changes, version: previous.version + 1 })
+    .set({ ...changes, version })
     .where('id', '=', previous.id)
-    .returningAll()
+    .where('version', '=', previous.version)
+    .returning(selectPublication(createTripEvent(previous, trip)))
     .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow();
-  await publishTripUpdate(transaction, previous, trip);
+    .executeTakeFirstOrThrow(
+      () => new Error(`trip ${trip.id} is not at version ${previous.version}`),
+    );
   return trip;
 }
 

@@ -1,4 +1,5 @@
 import type { Database, DatabaseTransaction } from '../../db/database.js';
+import { PREPARED } from '../../db/preparedStatements.js';
 import { createNotFoundError } from '../../http/problem.js';
 import { isPaymentBlocked } from '../payments/charges.js';
 import type { User } from './schemas.js';
@@ -32,6 +33,7 @@ export function lockUserIfPresent(
     .selectAll()
     .where('id', '=', userId)
     .forNoKeyUpdate()
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 
