@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../db/database.js';
@@ -20,7 +20,7 @@ export interface ValidToken {
 }
 
 export function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+  return hash('sha256', token, 'buffer');
 }
 
 /** Returns a new random token and stores only its hash. */
