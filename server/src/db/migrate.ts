@@ -22,7 +22,7 @@ async function loadMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-function createMigrator(db: Database): Migrator {
+export function createMigrator(db: Database): Migrator {
   return new Migrator({
     db,
     provider: { getMigrations: loadMigrations },

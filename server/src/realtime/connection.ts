@@ -6,7 +6,7 @@ import type { OutgoingFrame } from './frameSchemas.js';
 
 export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
-const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+export const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 
 export const CLOSE_CODES = {
   shutdown: 1001,

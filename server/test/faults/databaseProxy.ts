@@ -29,6 +29,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
   return {
     url: proxyUrl.href,
     cutConnections,
+    /** Discards what the open connections send, as a network partition does. New ones work. */
+    silenceConnections() {
+      clientSockets.forEach((socket) => socket.unpipe().resume());
+    },
     async simulateOutage(durationMs: number) {
       isAvailable = false;
       cutConnections();

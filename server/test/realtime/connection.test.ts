@@ -1,17 +1,22 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 
 import { sql } from 'kysely';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createLogger } from '../../src/logger.js';
 import { TOKEN_LIFETIME_MS } from '../../src/modules/auth/tokens.js';
-import { HEARTBEAT_INTERVAL_MS } from '../../src/realtime/connection.js';
+import {
+  Connection,
+  HEARTBEAT_INTERVAL_MS,
+  MAX_BUFFERED_BYTES,
+} from '../../src/realtime/connection.js';
 import { LISTENER_APPLICATION_NAME } from '../../src/realtime/eventListener.js';
 import {
   MAX_FRAME_BYTES,
   MAX_FRAMES_PER_MINUTE,
   MAX_SOCKETS_PER_OWNER,
 } from '../../src/realtime/realtime.js';
+import { startDatabaseProxy } from '../faults/databaseProxy.js';
 import { setUpTestApp } from '../support/testApp.js';
 import { openExplorerSocket, openPartnerSocket, type TestSocket } from '../support/testSocket.js';
 import { createTripFixture, findPendingOffer } from '../support/tripFixture.js';
@@ -121,6 +126,17 @@ describe('limits', () => {
     expect(await socket.closeCode).toBe(1009);
   });
 
+  it('terminate a socket that leaves too many frames unread', () => {
+    const socket = Object.assign(new EventEmitter(), {
+      bufferedAmount: MAX_BUFFERED_BYTES + 1,
+      terminate: vi.fn(() => socket.emit('close')),
+    });
+
+    new Connection(socket as never, null, app.clock).send({ type: 'pong' });
+
+    expect(socket.terminate).toHaveBeenCalledOnce();
+  });
+
   it('close a socket that exceeds the frame rate with 4429', async () => {
     const socket = await openExplorerSocket(app, await createUserFixture(app));
 
@@ -148,6 +164,18 @@ describe('a lost LISTEN connection', () => {
     await terminateListeners();
 
     expect([await socket.closeCode, await partner.closeCode]).toEqual([1013, 1013]);
+  });
+
+  it('is detected when the network reports no error', async () => {
+    const proxy = await startDatabaseProxy(app.dependencies.databaseUrl);
+    const logger = createLogger('silent');
+    const instance = await app.startInstance([], { databaseUrl: proxy.url, logger });
+    onTestFinished(() => instance.stop().then(proxy.stop));
+    const partner = await openPartnerSocket(instance);
+
+    proxy.silenceConnections();
+
+    expect(await partner.closeCode).toBe(1013);
   });
 
   it('is restored before the instance accepts a socket again', async () => {

@@ -1,8 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { afterEach, describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../src/clock.js';
+import { lockTrip } from '../../src/modules/trips/updates.js';
 import {
   completeTrip,
   declinePendingCharge,
@@ -51,11 +53,18 @@ async function createUserWithHistory() {
   await app.request('POST', '/auth/password-reset', { body: { email } });
   await app.runJobs();
   const personalValues = [name, email, phone, text, message.body.id, photo.body.id];
-  return { user, alertId: alert.body.id, personalValues };
+  return { user, tripId: trip.id, alertId: alert.body.id, personalValues };
 }
 
 function acknowledgeAlert(alertId: string) {
   return app.requestAsPartner('POST', `/partner/emergency-alerts/${alertId}/acknowledge`);
+}
+
+async function countBlockedQueries() {
+  const { rows } = await sql`
+    SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+  `.execute(app.db);
+  return rows.length;
 }
 
 describe('personal data', () => {
@@ -94,6 +103,21 @@ describe('personal data', () => {
     expect(await findTablesContaining(app.db, personalValues)).toEqual([]);
   });
 
+  it('remains in no row that is written while the deletion waits for its trip', async () => {
+    const trip = await completeTrip(app);
+    const rating = { tripId: trip.id, stars: 5, comment: randomUUID(), createdAt: app.clock.now() };
+    const transaction = await app.db.startTransaction().execute();
+    await lockTrip(transaction, trip.id);
+    const deletion = deleteAccount(trip.user);
+    await expect.poll(countBlockedQueries, { timeout: 20_000 }).toBe(1);
+
+    await transaction.insertInto('ratings').values(rating).execute();
+    await transaction.commit().execute();
+    await deletion;
+
+    expect(await findTablesContaining(app.db, [rating.comment])).toEqual([]);
+  });
+
   it('remains in no photo file', async () => {
     const { user } = await createUserWithHistory();
 
@@ -128,6 +152,25 @@ describe('DELETE /me', () => {
 
     const response = await app.request('POST', '/emergency', { token: user[tokenField], body: {} });
     expect(response.status).toBe(401);
+  });
+
+  it('leaves only the charges of a trip', async () => {
+    const { user, tripId, alertId } = await createUserWithHistory();
+    await acknowledgeAlert(alertId);
+
+    await deleteAccount(user);
+
+    // The fake processor's table has the same name.
+    expect(await findTablesContaining(app.db, [tripId])).toEqual(['charges', 'charges']);
+  });
+
+  it('makes an upload in progress return 404', async () => {
+    const trip = await completeTrip(app);
+    vi.spyOn(app.dependencies.photoStorage, 'writeFile').mockImplementationOnce(async () => {
+      await deleteAccount(trip.user);
+    });
+
+    expect((await postPhoto(app, trip)).status).toBe(404);
   });
 
   it('cancels a scheduled trip without a fee', async () => {

@@ -4,6 +4,7 @@ import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
+import { changeTrip } from '../trips/updates.js';
 import { encodeImage } from './image.js';
 import {
   type Photo,
@@ -53,7 +54,7 @@ async function assertBelowPhotoLimit(db: Database, tripId: string): Promise<void
 
 /** Writes the files before the row, so that a listed photo can always be read. */
 export async function uploadPhoto(
-  { db, photoStorage }: Dependencies,
+  { db, clock, photoStorage }: Dependencies,
   userId: string,
   tripId: string,
   { clientId, takenAt, watermarked, file }: PhotoUpload,
@@ -75,13 +76,15 @@ export async function uploadPhoto(
   for (const variant of PHOTO_VARIANTS) {
     await photoStorage.writeFile(userId, getFileName(id, variant), files[variant]);
   }
-  await db
-    .insertInto('photos')
-    .values({ id, tripId, clientId, takenAt, watermarked: watermarked === 'true', width, height })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await changeTrip({ db, clock }, { id: tripId }, (transaction) =>
+    transaction
+      .insertInto('photos')
+      .values({ id, tripId, clientId, takenAt, watermarked: watermarked === 'true', width, height })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
 
-  const row = await photoQuery.executeTakeFirstOrThrow();
+  const row = await photoQuery.executeTakeFirstOrThrow(() => createNotFoundError('trip', tripId));
   if (row.id !== id) {
     // A simultaneous request with the same clientId was inserted first.
     for (const variant of PHOTO_VARIANTS) {

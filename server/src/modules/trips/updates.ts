@@ -18,7 +18,10 @@ export type LockedTripCallback<Result> = (
   now: Date,
 ) => Promise<Result>;
 
-/** Locks the trip until the transaction ends. Rows that reference it can still be inserted. */
+/**
+ * Locks the trip until the transaction ends. Hold the lock to insert a row that belongs to the trip:
+ * no foreign key stops an insert that follows the trip's deletion.
+ */
 export function lockTrip(
   transaction: DatabaseTransaction,
   id: string,
