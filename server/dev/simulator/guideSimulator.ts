@@ -12,7 +12,7 @@ import { Simulation } from './simulation.js';
 
 const STEP_INTERVAL_MS = 500;
 
-export interface GuideSimulator {
+interface GuideSimulator {
   /** The /dev/simulator routes, mounted at the root. */
   router: Router;
   /** With `mode` off, guides act only on POST /dev/simulator/advance-trip. */

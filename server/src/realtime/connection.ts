@@ -8,7 +8,7 @@ export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 export const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 
-export const CLOSE_CODES = {
+const CLOSE_CODES = {
   shutdown: 1001,
   unavailable: 1013,
   unauthorized: 4401,

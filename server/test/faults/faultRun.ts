@@ -25,7 +25,7 @@ const GUIDES_PER_TRIP = 0.7;
 const PROCESSOR_TIMEOUTS_PER_TRIP = 0.2;
 const SETTLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
-export interface FaultRunOptions {
+interface FaultRunOptions {
   roundCount: number;
   tripsPerRound: number;
   seed: number;

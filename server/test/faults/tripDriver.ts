@@ -28,7 +28,7 @@ export const tripPlanArbitrary = fc.record({
   hasTip: fc.boolean(),
 });
 
-export type TripPlan = ReturnType<typeof tripPlanArbitrary.generate>['value'];
+type TripPlan = ReturnType<typeof tripPlanArbitrary.generate>['value'];
 
 /** What the server has confirmed to its clients, and so must not lose. */
 export interface Acknowledgments {

@@ -12,7 +12,7 @@ import {
 import type { Operation } from './operations.js';
 
 type TripFixture = Awaited<ReturnType<typeof createTripFixture>>;
-export type FieldValues = Record<string, unknown>;
+type FieldValues = Record<string, unknown>;
 
 /** The routes that cannot succeed while the trip is `matching`. */
 const TRIP_STATUS_BY_PATH: Record<string, ReachableStatus> = {

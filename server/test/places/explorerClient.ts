@@ -2,7 +2,7 @@ import type { Place } from '../../src/modules/places/schemas.js';
 import type { TestApp } from '../support/testApp.js';
 import { createUserFixture } from '../support/userFixture.js';
 
-export type QueryParams = Record<string, string | number | string[] | undefined>;
+type QueryParams = Record<string, string | number | string[] | undefined>;
 
 /** Signs in a new user and returns request functions that carry the user's token. */
 export async function createExplorerClient(app: TestApp) {

@@ -1,4 +1,4 @@
-export interface RequestOptions {
+interface RequestOptions {
   token?: string;
   /** Sent as JSON, unless it is `FormData`. */
   body?: unknown;

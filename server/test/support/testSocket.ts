@@ -7,7 +7,7 @@ import { DEV_PARTNER_API_KEY } from '../../dev/credentials.js';
 
 const FRAME_TIMEOUT_MS = 20_000;
 
-export type ReceivedFrame = ReturnType<typeof JSON.parse>;
+type ReceivedFrame = ReturnType<typeof JSON.parse>;
 
 /** Opens a socket that records its frames and closes when the test ends. */
 export async function openTestSocket(url: string, protocols: string[], options?: ClientOptions) {

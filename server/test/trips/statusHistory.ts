@@ -17,7 +17,7 @@ export const LEGAL_NEXT_STATUSES: Record<TripStatus, TripStatus[]> = {
   no_match: [],
 };
 
-export interface StatusChange {
+interface StatusChange {
   tripId: string;
   guideId: string | null;
   fromStatus: TripStatus;

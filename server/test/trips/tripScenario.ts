@@ -133,5 +133,5 @@ export async function setUpTripScenario() {
   };
 }
 
-export type TripScenario = Awaited<ReturnType<typeof setUpTripScenario>>;
+type TripScenario = Awaited<ReturnType<typeof setUpTripScenario>>;
 export type TripClient = Awaited<ReturnType<TripScenario['requestTrip']>>;

@@ -9,7 +9,7 @@ const MAX_DELETED_PERCENT = 20;
 /** How far a row may move between imports and still be matched by name and position. */
 const MAX_MOVE_DISTANCE_M = 250;
 
-export interface MergeTarget {
+interface MergeTarget {
   table: 'places' | 'landUnits';
   /** Tells apart rows of equal name and position. */
   categoryColumn: 'kind' | 'type';

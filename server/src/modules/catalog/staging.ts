@@ -15,7 +15,7 @@ import { isInUnitedStates } from './unitedStates.js';
 /** A batch is bounded by its coordinates, because one polygon can outweigh thousands of points. */
 const BATCH_COORDINATE_COUNT = 5000;
 
-export interface StagingFormat<Schema extends z.ZodObject> extends RowFormat<Schema> {
+interface StagingFormat<Schema extends z.ZodObject> extends RowFormat<Schema> {
   /** The column definitions of `staged_rows`, besides `row_number` and `source_id`. */
   columns: RawBuilder<unknown>;
   /** Returns the values of `columns`. `usPosition` is the geometry's first position in the US. */

@@ -3,7 +3,7 @@ import { formatValue } from './text.js';
 
 const MAX_EXAMPLE_COUNT = 3;
 
-export interface RowGroup {
+interface RowGroup {
   rowCount: number;
   examples: string[];
 }

@@ -15,7 +15,7 @@ const IDENTITY_MAPPINGS: Manifest['valueMappings'] = {
   type: Object.fromEntries(LAND_TYPES.map((type) => [type, type])),
 };
 
-export interface ResolvedValues {
+interface ResolvedValues {
   /** A field with neither a value nor a default is undefined. */
   values: Record<string, unknown>;
   /** The fields that have a value without an entry in their value mapping. */

@@ -12,7 +12,7 @@ import type { MessageRow } from './tables.js';
 
 export const MESSAGE_PAGE_SIZE = 200;
 
-export type NewMessage = Pick<MessageRow, 'senderRole' | 'clientId' | 'body' | 'sentAt'>;
+type NewMessage = Pick<MessageRow, 'senderRole' | 'clientId' | 'body' | 'sentAt'>;
 
 /** Stores and publishes a message. The caller holds the lock on `trip`, which orders `sequence`. */
 export async function insertMessage(

@@ -3,7 +3,7 @@ import type { Generated, GeneratedAlways } from 'kysely';
 export const BACKGROUND_CHECK_RESULTS = ['pending', 'passed', 'failed'] as const;
 
 /** The table also has `location`, a geography generated from `lat` and `lon` for use in SQL. */
-export interface GuideTable {
+interface GuideTable {
   /** The partner's identifier. */
   id: string;
   name: string;

@@ -2,7 +2,7 @@ import type { Database } from '../../db/database.js';
 import { PREPARED } from '../../db/preparedStatements.js';
 import type { ChargeKind, ChargeRow, ChargeStatus } from './tables.js';
 
-export interface NewCharge {
+interface NewCharge {
   userId: string;
   tripId: string;
   kind: ChargeKind;
@@ -12,7 +12,7 @@ export interface NewCharge {
 }
 
 /** A trip's fare or cancellation fee, and its tip. */
-export interface TripChargeSummary {
+interface TripChargeSummary {
   chargeStatus: ChargeStatus | 'none';
   chargedCard: { brand: string; last4: string } | null;
   declineMessage: string | null;

@@ -5,7 +5,7 @@ export const MAX_TIP_CENTS = 50_000;
 const TIP_WINDOW_MS = 48 * HOUR_MS;
 const TIP_PRESET_PERCENTS = [15, 20, 25];
 
-export interface TipPreset {
+interface TipPreset {
   percent: number;
   amountCents: number;
 }

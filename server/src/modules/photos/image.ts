@@ -8,7 +8,7 @@ const MAX_PIXEL_COUNT = 64_000_000;
 const THUMBNAIL_SIZE_PX = 480;
 const JPEG_QUALITY = 90;
 
-export interface EncodedImage {
+interface EncodedImage {
   width: number;
   height: number;
   files: Record<PhotoVariant, Buffer>;

@@ -14,7 +14,7 @@ const DISTANCE_TOLERANCE_M = 1;
 /** A batch of several smaller cells follows the circle around the origin more closely. */
 const MAX_CELL_SHARE_OF_BATCH = 1 / 3;
 
-export interface SearchArea {
+interface SearchArea {
   origin: Coordinates;
   bbox: BoundingBox;
   /** Earlier pages hold the places that are nearer than this. */

@@ -14,7 +14,7 @@ const MAX_CELL_COUNT = 512;
 /** A point on a cell's east or north edge belongs to the next cell, but a box includes its edges. */
 const EDGE_INSET_DEGREES = 1e-12;
 
-export interface ClusterSearch extends PlaceFilters {
+interface ClusterSearch extends PlaceFilters {
   bbox: BoundingBox;
   zoom: number;
   origin?: Coordinates;

@@ -1,7 +1,7 @@
 // The word rules of name search. The app imports this file to search its offline cache,
 // so it has no imports and uses only what Hermes supports.
 
-export interface PrefixEntry {
+interface PrefixEntry {
   prefix: string;
   /** The number of name words that start with `prefix`. */
   prefixCount: number;

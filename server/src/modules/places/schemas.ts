@@ -15,7 +15,7 @@ export const placeIdSchema = z
 
 export const landTypeSchema = z.enum(LAND_TYPES).openapi('LandType');
 
-export const boundingBoxSchema = z
+const boundingBoxSchema = z
   .tuple([z.number(), z.number(), z.number(), z.number()])
   .describe('West, south, east, north. West exceeds east across the antimeridian.')
   .openapi('BoundingBox');

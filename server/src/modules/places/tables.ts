@@ -14,7 +14,7 @@ export const LAND_TYPES = [
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 export type LandType = (typeof LAND_TYPES)[number];
 
-export interface ActivityTable {
+interface ActivityTable {
   key: string;
   label: string;
   sortOrder: GeneratedAlways<number>;
@@ -67,7 +67,7 @@ export interface SavedPlaceTable {
 }
 
 /** Maintained by the triggers on `places`. */
-export interface PlacePrefixCountTable {
+interface PlacePrefixCountTable {
   prefix: GeneratedAlways<string>;
   prefixCount: GeneratedAlways<number>;
   wordCount: GeneratedAlways<number>;

@@ -4,7 +4,7 @@ import type { Database } from '../../db/database.js';
 import { createNotFoundError } from '../../http/problem.js';
 import { METERS_PER_DEGREE } from '../routing/distance.js';
 
-export interface Tile {
+interface Tile {
   z: number;
   x: number;
   y: number;

@@ -1,4 +1,4 @@
-export interface RatingRow {
+interface RatingRow {
   tripId: string;
   stars: number;
   comment: string | null;

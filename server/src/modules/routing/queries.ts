@@ -20,7 +20,7 @@ const DESTINATION_VERTEX_ID = -2;
 const FIRST_PARTIAL_EDGE_ID = -10;
 
 /** A point on an edge, `distanceM` from the position that was snapped to it. */
-export interface SnapPoint extends Coordinates {
+interface SnapPoint extends Coordinates {
   edgeId: number;
   startVertexId: number;
   endVertexId: number;
@@ -33,7 +33,7 @@ export interface SnapPoints {
   destination: SnapPoint;
 }
 
-export interface SearchLimits {
+interface SearchLimits {
   marginM: number;
   maxEdgeCount: number;
 }

@@ -1,6 +1,6 @@
 import type { Generated, Selectable } from 'kysely';
 
-export interface UserTable {
+interface UserTable {
   id: Generated<string>;
   /** Trimmed and lowercased. */
   email: string;
