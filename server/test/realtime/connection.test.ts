@@ -132,7 +132,7 @@ describe('limits', () => {
       terminate: vi.fn(() => socket.emit('close')),
     });
 
-    new Connection(socket as never, null, app.clock).send({ type: 'pong' });
+    new Connection(socket as never, null, app.clock).send({ type: 'pong', tripId: null });
 
     expect(socket.terminate).toHaveBeenCalledOnce();
   });
