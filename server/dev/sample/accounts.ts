@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS } from '../../src/clock.js';
 import type { Session } from '../../src/modules/auth/schemas.js';
 import type { CardSetup } from '../../src/modules/payments/schemas.js';
 import { type ApiClient, createApiClient } from '../apiClient.js';
+import { APPROVED_CARD_NUMBER } from '../cardProcessor/cardValidation.js';
 import { getPlaceId } from './catalog.js';
 import type { SampleContext } from './context.js';
 import { PAST_TRIPS } from './pastTrips.js';
@@ -12,7 +13,7 @@ const RETURNING_EMAIL = 'returning@trailhail.test';
 const RETURNING_ACCOUNT_AGE_DAYS = 60;
 
 const PROFILE = { name: 'Alex Morgan', phone: '(719) 555-0142', birthDate: '1991-05-14' };
-const CARD = { cardNumber: '4242 4242 4242 4242', expiry: '12/45', cvc: '123' };
+const CARD = { cardNumber: APPROVED_CARD_NUMBER, expiry: '12/45', cvc: '123' };
 const FAVORITE_GUIDE_IDS = ['elena-v', 'grace-l', 'maya-r'];
 const SAVED_PLACE_SOURCE_IDS = [
   'sky-pond-trail',

@@ -8,10 +8,10 @@ import {
   createTripFixture,
   findPendingOffer,
   type ReachableStatus,
+  type TripFixture,
 } from '../support/tripFixture.js';
 import type { Operation } from './operations.js';
 
-type TripFixture = Awaited<ReturnType<typeof createTripFixture>>;
 type FieldValues = Record<string, unknown>;
 
 /** The routes that cannot succeed while the trip is `matching`. */

@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS } from '../../src/clock.js';
 import type { TestApp } from '../support/testApp.js';
-import { createTripFixture } from '../support/tripFixture.js';
-
-type TripFixture = Awaited<ReturnType<typeof createTripFixture>>;
+import { createTripFixture, type TripFixture } from '../support/tripFixture.js';
 
 /** Completes a trip at $60 an hour and leaves its fare pending. */
 export async function completeTrip(app: TestApp, durationMs = 70 * MINUTE_MS, groupSize = 1) {

@@ -5,13 +5,14 @@ import type { Insertable } from 'kysely';
 import type { Database } from '../../src/db/database.js';
 import { getNameWords } from '../../src/modules/places/nameRules.js';
 import type { LandUnitTable, PlaceTable } from '../../src/modules/places/tables.js';
+import { TRAILHEAD } from './guideFixture.js';
 
 type PlaceOverrides = Partial<Insertable<PlaceTable>> & { lat?: number; lon?: number };
 
 export function createPlaceValues({
   name = 'Zapata Falls Trailhead',
-  lat = 37.6215,
-  lon = -105.5595,
+  lat = TRAILHEAD.lat,
+  lon = TRAILHEAD.lon,
   ...overrides
 }: PlaceOverrides = {}): Insertable<PlaceTable> {
   return {

@@ -76,3 +76,5 @@ export async function createTripFixture(app: TestApp, options: TripFixtureOption
     (await app.request('GET', `/trips/${id}`, { token: user.token })).body;
   return { id, user, place, guide, advanceTo, getTrip };
 }
+
+export type TripFixture = Awaited<ReturnType<typeof createTripFixture>>;

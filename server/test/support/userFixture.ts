@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../src/dependencies.js';
 import { issueToken } from '../../src/modules/auth/tokens.js';
 import type { UserRow } from '../../src/modules/users/tables.js';
+import { createUniqueEmail } from './accountFlows.js';
 
 /** Inserts a signed-in adult with a card that the fake processor approves. */
 export async function createUserFixture(
@@ -12,7 +13,7 @@ export async function createUserFixture(
   const user = await db
     .insertInto('users')
     .values({
-      email: `${randomUUID()}@example.com`,
+      email: createUniqueEmail(),
       passwordHash: 'unusable',
       name: 'Riley Morgan',
       phone: '+17195550142',
