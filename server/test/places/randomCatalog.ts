@@ -28,8 +28,8 @@ export async function insertRandomCatalog(db: Database, seed: number) {
     sql`(${values}::text[])[1 + floor(random() ^ 3 * ${values.length})]`;
   const randomOffset = sql`(2 * random() - 1) ^ 7 * 8`;
 
-  await db.transaction().execute(async (trx) => {
-    await sql`SELECT setseed(${1 / seed})`.execute(trx);
+  await db.transaction().execute(async (transaction) => {
+    await sql`SELECT setseed(${1 / seed})`.execute(transaction);
     await sql`
       INSERT INTO places (source, source_id, name, name_words, kind, activities, geometry, time_zone,
         land_unit_id, land_type)
@@ -45,7 +45,7 @@ export async function insertRandomCatalog(db: Database, seed: number) {
           generate_series(1, ${PLACES_PER_CENTER})
       ) AS generated
       LEFT JOIN land_units ON land_units.id = land_unit_id
-    `.execute(trx);
+    `.execute(transaction);
   });
 }
 

@@ -14,11 +14,11 @@ export interface RoadFixture {
 
 /** Makes `roads` the whole road network. */
 export async function replaceRoads(db: Database, roads: RoadFixture[]) {
-  await db.transaction().execute(async (trx) => {
-    await trx.deleteFrom('roads').execute();
+  await db.transaction().execute(async (transaction) => {
+    await transaction.deleteFrom('roads').execute();
     for (const { points, ...overrides } of roads) {
       const line = { type: 'LineString', coordinates: points.map(({ lat, lon }) => [lon, lat]) };
-      await trx
+      await transaction
         .insertInto('roads')
         .values({
           source: 'fixture',
@@ -30,6 +30,6 @@ export async function replaceRoads(db: Database, roads: RoadFixture[]) {
         })
         .execute();
     }
-    await rebuildRoadGraph(trx);
+    await rebuildRoadGraph(transaction);
   });
 }

@@ -12,7 +12,7 @@ export interface ImportProgress {
 
 /** The state that the steps of one manifest's import share. */
 export interface ImportContext {
-  trx: DatabaseTransaction;
+  transaction: DatabaseTransaction;
   manifest: Manifest;
   sourceFile: SourceFile;
   decimalSeparators: DecimalSeparator[];

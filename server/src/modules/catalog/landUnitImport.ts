@@ -66,14 +66,18 @@ function stageLandUnits(context: ImportContext): Promise<number> {
   });
 }
 
-async function repairPolygons({ trx, skippedRows, adjustedRows }: ImportContext): Promise<void> {
+async function repairPolygons({
+  transaction,
+  skippedRows,
+  adjustedRows,
+}: ImportContext): Promise<void> {
   // The default method of ST_MakeValid would turn the overlap of two parts into a hole.
   const { rows } = await sql<NamedRow & { isEmpty: boolean }>`
     UPDATE staged_rows SET geometry = ST_MakeValid(geometry, 'method=structure keepcollapsed=false')
     WHERE NOT ST_IsValid(geometry)
     RETURNING row_number, name, ST_IsEmpty(geometry) AS is_empty
-  `.execute(trx);
-  await sql`DELETE FROM staged_rows WHERE ST_IsEmpty(geometry)`.execute(trx);
+  `.execute(transaction);
+  await sql`DELETE FROM staged_rows WHERE ST_IsEmpty(geometry)`.execute(transaction);
   const emptyRows = rows.filter((row) => row.isEmpty);
   const repairedRows = rows.filter((row) => !row.isEmpty);
   skippedRows.addNamedRows('polygon without area', emptyRows);
@@ -81,7 +85,7 @@ async function repairPolygons({ trx, skippedRows, adjustedRows }: ImportContext)
 }
 
 /** Files without IDs list a park once per parcel or state, so such rows are combined by name. */
-async function createImportedRows({ trx, adjustedRows }: ImportContext): Promise<void> {
+async function createImportedRows({ transaction, adjustedRows }: ImportContext): Promise<void> {
   await sql`
     CREATE TEMP TABLE imported_rows ON COMMIT DROP AS
     WITH parcels AS (
@@ -100,15 +104,15 @@ async function createImportedRows({ trx, adjustedRows }: ImportContext): Promise
     FROM parcels
     GROUP BY parcels.source_id, name, name_words, type, agency, cluster_id;
     ANALYZE imported_rows;
-  `.execute(trx);
+  `.execute(transaction);
   const { rows } = await sql<NamedRow>`
     SELECT unnest(row_numbers[2:]) AS row_number, name FROM imported_rows ORDER BY row_number
-  `.execute(trx);
+  `.execute(transaction);
   adjustedRows.addNamedRows('combined with a nearby parcel of the same name', rows);
 }
 
 /** Lists the boundaries that the import adds or removes. Only places in them can change unit. */
-async function createChangedAreas({ trx, manifest }: ImportContext): Promise<void> {
+async function createChangedAreas({ transaction, manifest }: ImportContext): Promise<void> {
   await sql`
     CREATE TEMP TABLE changed_areas ON COMMIT DROP AS
     SELECT ST_Subdivide(boundary) AS geometry
@@ -118,23 +122,23 @@ async function createChangedAreas({ trx, manifest }: ImportContext): Promise<voi
     ) AS stored USING (source_id)
     CROSS JOIN unnest(ARRAY[imported.geometry, stored.geometry]) AS boundary
     WHERE imported.geometry IS DISTINCT FROM stored.geometry
-  `.execute(trx);
-  await sql`ANALYZE changed_areas`.execute(trx);
+  `.execute(transaction);
+  await sql`ANALYZE changed_areas`.execute(transaction);
 }
 
-async function reassignPlaces({ trx, onProgress }: ImportContext): Promise<void> {
+async function reassignPlaces({ transaction, onProgress }: ImportContext): Promise<void> {
   onProgress({ phase: 'assigning places', readFraction: 1 });
   await sql`
     CREATE TEMP TABLE affected_places ON COMMIT DROP AS
     SELECT DISTINCT ON (places.id) places.id, places.geometry, land_unit_id AS previous_land_unit_id
     FROM changed_areas JOIN places ON ST_Intersects(changed_areas.geometry, places.geometry);
     ANALYZE affected_places;
-  `.execute(trx);
-  await createLandUnitMatches(trx, 'affected_places', 'id');
+  `.execute(transaction);
+  await createLandUnitMatches(transaction, 'affected_places', 'id');
   await sql`
     UPDATE places SET land_unit_id = matches.land_unit_id, land_type = matches.land_type
     FROM affected_places LEFT JOIN land_unit_matches AS matches USING (id)
     WHERE places.id = affected_places.id
       AND matches.land_unit_id IS DISTINCT FROM previous_land_unit_id
-  `.execute(trx);
+  `.execute(transaction);
 }

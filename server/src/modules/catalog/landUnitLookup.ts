@@ -7,7 +7,7 @@ import type { DatabaseTransaction } from '../../db/database.js';
  * smallest land unit that contains each `geometry` of the temporary table `pointTable`.
  */
 export async function createLandUnitMatches(
-  trx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   pointTable: string,
   keyColumn: string,
 ): Promise<void> {
@@ -28,5 +28,5 @@ export async function createLandUnitMatches(
     JOIN ${points} AS point ON ST_Intersects(part.geometry, point.geometry)
     ORDER BY ${key}, part.area, part.id;
     ANALYZE land_unit_matches;
-  `.execute(trx);
+  `.execute(transaction);
 }

@@ -22,7 +22,7 @@ export async function mergeImportedRows(
   context: ImportContext,
   target: MergeTarget,
 ): Promise<MergeCounts> {
-  const { trx, manifest, now } = context;
+  const { transaction, manifest, now } = context;
   const table = sql.table(target.table);
   const columns = listColumns(target.columns);
   const importedColumns = listColumns(target.columns, 'imported.');
@@ -41,19 +41,19 @@ export async function mergeImportedRows(
   await sql`
     UPDATE ${table} SET deleted_at = ${now}
     WHERE id IN (SELECT id FROM missing_rows WHERE deleted_at IS NULL)
-  `.execute(trx);
+  `.execute(transaction);
   const update = await sql`
     UPDATE ${table} AS stored SET (${columns}, deleted_at) = (${importedColumns}, NULL)
     FROM imported_rows AS imported
     WHERE stored.source = ${manifest.source} AND stored.source_id = imported.source_id
       AND (${listColumns(target.columns, 'stored.')}, stored.deleted_at)
         IS DISTINCT FROM (${importedColumns}, NULL)
-  `.execute(trx);
+  `.execute(transaction);
   // Geometries sort along a Hilbert curve, so neighbors share table pages.
   const insert = await sql`
     INSERT INTO ${table} (source, source_id, ${columns})
     SELECT ${manifest.source}, source_id, ${columns} FROM new_rows ORDER BY geometry
-  `.execute(trx);
+  `.execute(transaction);
 
   const insertedCount = Number(insert.numAffectedRows);
   const updatedCount = Number(update.numAffectedRows);
@@ -79,16 +79,16 @@ function listColumns(columns: string[], prefix = ''): RawBuilder<unknown> {
 }
 
 export async function countRows(
-  { trx }: ImportContext,
+  { transaction }: ImportContext,
   from: RawBuilder<unknown>,
 ): Promise<number> {
-  const { rows } = await sql<{ count: number }>`SELECT count(*) FROM ${from}`.execute(trx);
+  const { rows } = await sql<{ count: number }>`SELECT count(*) FROM ${from}`.execute(transaction);
   return rows[0]?.count ?? 0;
 }
 
 /** Compares by `source_id`: `new_rows` are only in the file, and `missing_rows` only stored. */
 async function createUnmatchedTables(
-  { trx, manifest }: ImportContext,
+  { transaction, manifest }: ImportContext,
   { table, categoryColumn }: MergeTarget,
 ): Promise<void> {
   const storedRows = sql`(SELECT * FROM ${sql.table(table)} WHERE source = ${manifest.source})`;
@@ -96,22 +96,22 @@ async function createUnmatchedTables(
     CREATE TEMP TABLE new_rows ON COMMIT DROP AS
     SELECT * FROM imported_rows AS imported
     WHERE NOT EXISTS (SELECT FROM ${storedRows} AS stored WHERE source_id = imported.source_id)
-  `.execute(trx);
+  `.execute(transaction);
   await sql`
     CREATE TEMP TABLE missing_rows ON COMMIT DROP AS
     SELECT id, name, ${sql.ref(categoryColumn)} AS category, geometry, deleted_at
     FROM ${storedRows} AS stored
     WHERE NOT EXISTS (SELECT FROM imported_rows WHERE source_id = stored.source_id)
-  `.execute(trx);
+  `.execute(transaction);
   await sql`
     CREATE INDEX ON missing_rows USING gist (geometry);
     ANALYZE new_rows, missing_rows;
-  `.execute(trx);
+  `.execute(transaction);
 }
 
 /** Gives a missing row the `source_id` of a new row of its name, if each is the other's nearest. */
 async function matchByNameAndPosition(
-  { trx }: ImportContext,
+  { transaction }: ImportContext,
   { table, categoryColumn }: MergeTarget,
 ): Promise<void> {
   await sql`
@@ -143,5 +143,5 @@ async function matchByNameAndPosition(
     )
     UPDATE ${sql.table(table)} AS stored SET source_id = matches.source_id
     FROM matches WHERE stored.id = matches.id
-  `.execute(trx);
+  `.execute(transaction);
 }

@@ -105,8 +105,8 @@ async function stagePlaces(context: ImportContext): Promise<number> {
 }
 
 /** Accepts an activity's key or its label. */
-async function createActivitySchema({ trx }: ImportContext): Promise<z.ZodType<string>> {
-  const activities = await trx.selectFrom('activities').select(['key', 'label']).execute();
+async function createActivitySchema({ transaction }: ImportContext): Promise<z.ZodType<string>> {
+  const activities = await transaction.selectFrom('activities').select(['key', 'label']).execute();
   const keysByLabel = new Map(activities.map(({ key, label }) => [normalizeKey(label), key]));
   return z
     .string()
@@ -118,7 +118,7 @@ async function createActivitySchema({ trx }: ImportContext): Promise<z.ZodType<s
 /** Identifies a place without a `sourceId` by its kind, its name and a cell of about 1 m. */
 const generatedSourceId = sql`concat_ws('|', kind, lower(name), ST_GeoHash(geometry, 10))`;
 
-async function skipDuplicatePlaces({ trx, skippedRows }: ImportContext): Promise<void> {
+async function skipDuplicatePlaces({ transaction, skippedRows }: ImportContext): Promise<void> {
   const { rows } = await sql<NamedRow>`
     DELETE FROM staged_rows
     USING (
@@ -129,13 +129,13 @@ async function skipDuplicatePlaces({ trx, skippedRows }: ImportContext): Promise
     ) AS occurrences
     WHERE row_number = number AND number <> first_number
     RETURNING row_number, name
-  `.execute(trx);
+  `.execute(transaction);
   skippedRows.addNamedRows('duplicate name and position', rows);
 }
 
-async function createImportedRows({ trx, onProgress }: ImportContext): Promise<void> {
+async function createImportedRows({ transaction, onProgress }: ImportContext): Promise<void> {
   onProgress({ phase: 'assigning land units', readFraction: 1 });
-  await createLandUnitMatches(trx, 'staged_rows', 'row_number');
+  await createLandUnitMatches(transaction, 'staged_rows', 'row_number');
   await sql`
     CREATE TEMP TABLE imported_rows ON COMMIT DROP AS
     SELECT coalesce(source_id, ${generatedSourceId}) AS source_id,
@@ -150,5 +150,5 @@ async function createImportedRows({ trx, onProgress }: ImportContext): Promise<v
     -- Frees the disk space now; a dropped table keeps it until the commit.
     TRUNCATE staged_rows;
     ANALYZE imported_rows;
-  `.execute(trx);
+  `.execute(transaction);
 }

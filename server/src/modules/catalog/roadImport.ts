@@ -21,7 +21,7 @@ const DEFAULT_SPEEDS_MPH: Record<RoadClass, number> = {
 
 /** Nothing refers to a road's ID, so a changed road is deleted and inserted. */
 export async function importRoads(context: ImportContext): Promise<ImportCounts> {
-  const { trx, manifest, onProgress } = context;
+  const { transaction, manifest, onProgress } = context;
   const rowCount = await stageRoads(context);
   const importedCount = await countRows(context, sql`staged_rows`);
   const storedCount = await countRows(context, sql`roads WHERE source = ${manifest.source}`);
@@ -36,7 +36,7 @@ export async function importRoads(context: ImportContext): Promise<ImportCounts>
     DELETE FROM roads
     WHERE source = ${manifest.source}
       AND NOT EXISTS (SELECT FROM staged_rows AS staged WHERE ${isSameRoad})
-  `.execute(trx);
+  `.execute(transaction);
   const insertion = await sql`
     WITH new_roads AS MATERIALIZED (
       SELECT * FROM staged_rows AS staged
@@ -46,13 +46,13 @@ export async function importRoads(context: ImportContext): Promise<ImportCounts>
     SELECT ${manifest.source}, name, road_class, direction, speed_mph, ST_Multi(geometry)
     FROM new_roads
     ORDER BY geometry
-  `.execute(trx);
+  `.execute(transaction);
 
   const deletedCount = Number(deletion.numAffectedRows);
   const insertedCount = Number(insertion.numAffectedRows);
   if (deletedCount + insertedCount > 0) {
     onProgress({ phase: 'building the road graph', readFraction: 1 });
-    await rebuildRoadGraph(trx);
+    await rebuildRoadGraph(transaction);
   }
   const unchangedCount = importedCount - insertedCount;
   return { rowCount, insertedCount, updatedCount: 0, unchangedCount, deletedCount };

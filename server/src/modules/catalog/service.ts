@@ -38,7 +38,7 @@ export async function importManifest(
   const sourceFile = await openSourceFile(manifest);
   const { source, entityType, decimalSeparator } = manifest;
   const { importRows, changedTables } = ENTITY_IMPORTS[entityType];
-  const context: Omit<ImportContext, 'trx'> = {
+  const context: Omit<ImportContext, 'transaction'> = {
     manifest,
     sourceFile,
     decimalSeparators: decimalSeparator ? [decimalSeparator] : sourceFile.decimalSeparators,
@@ -50,9 +50,9 @@ export async function importManifest(
   };
 
   onProgress({ phase: 'waiting for the import lock', readFraction: 0 });
-  const counts = await db.transaction().execute(async (trx) => {
-    await prepareTransaction(trx);
-    return importRows({ ...context, trx });
+  const counts = await db.transaction().execute(async (transaction) => {
+    await prepareTransaction(transaction);
+    return importRows({ ...context, transaction });
   });
 
   // Search depends on current planner statistics and on index-only scans.
@@ -69,11 +69,11 @@ export async function importManifest(
 }
 
 /** Imports run one at a time, because each reads what the others write. */
-async function prepareTransaction(trx: DatabaseTransaction): Promise<void> {
+async function prepareTransaction(transaction: DatabaseTransaction): Promise<void> {
   await sql`
     SET LOCAL statement_timeout = 0;
     SET LOCAL idle_in_transaction_session_timeout = 0;
     SET LOCAL work_mem = '128MB';
     SELECT pg_advisory_xact_lock(hashtext('catalog_import'));
-  `.execute(trx);
+  `.execute(transaction);
 }

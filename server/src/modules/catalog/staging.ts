@@ -27,13 +27,13 @@ export async function stageRows<Schema extends z.ZodObject>(
   context: ImportContext,
   format: StagingFormat<Schema>,
 ): Promise<number> {
-  const { trx, manifest, sourceFile, onProgress } = context;
+  const { transaction, manifest, sourceFile, onProgress } = context;
   const parseRow = createRowParser(context, format);
-  const srid = await findSrid(trx, manifest.crs ?? sourceFile.declaredCrs);
+  const srid = await findSrid(transaction, manifest.crs ?? sourceFile.declaredCrs);
   await sql`
     CREATE TEMP TABLE staged_rows (row_number integer, source_id text, ${format.columns})
     ON COMMIT DROP
-  `.execute(trx);
+  `.execute(transaction);
 
   const rows = sourceFile.readRows((readFraction) =>
     onProgress({ phase: 'reading', readFraction }),
@@ -59,18 +59,18 @@ export async function stageRows<Schema extends z.ZodObject>(
 
   // The stream reads ahead, so the next batch is parsed while PostgreSQL inserts this one.
   for await (const batch of Readable.from(readBatches())) {
-    await insertRows(context, format, await reprojectRows(trx, batch, srid));
+    await insertRows(context, format, await reprojectRows(transaction, batch, srid));
   }
 
   onProgress({ phase: 'validating', readFraction: 1 });
-  await sql`ANALYZE staged_rows`.execute(trx);
+  await sql`ANALYZE staged_rows`.execute(transaction);
   await assertRowsStaged(context, rowCount);
   await assertUniqueSourceIds(context);
   return rowCount;
 }
 
 async function insertRows<Schema extends z.ZodObject>(
-  { trx, skippedRows }: ImportContext,
+  { transaction, skippedRows }: ImportContext,
   { createRecord }: StagingFormat<Schema>,
   rows: ParsedRow<z.output<Schema>>[],
 ): Promise<void> {
@@ -94,7 +94,7 @@ async function insertRows<Schema extends z.ZodObject>(
   await sql`
     INSERT INTO staged_rows
     SELECT * FROM json_populate_recordset(NULL::staged_rows, ${JSON.stringify(records)})
-  `.execute(trx);
+  `.execute(transaction);
 }
 
 function isOutOfRange({ lat, lon }: Coordinates): boolean {
@@ -103,13 +103,13 @@ function isOutOfRange({ lat, lon }: Coordinates): boolean {
 
 /** An empty file with `force` retires a source. Any other import without rows is a mistake. */
 async function assertRowsStaged(
-  { trx, force, skippedRows }: ImportContext,
+  { transaction, force, skippedRows }: ImportContext,
   rowCount: number,
 ): Promise<void> {
   if (rowCount === 0 && !force) {
     throw new ImportError('the file has no rows; pass --force to delete every row of the source');
   }
-  const { rows } = await sql`SELECT 1 FROM staged_rows LIMIT 1`.execute(trx);
+  const { rows } = await sql`SELECT 1 FROM staged_rows LIMIT 1`.execute(transaction);
   if (rowCount > 0 && rows.length === 0) {
     throw new ImportError(
       ['every row was skipped:', ...formatRowGroups('skipped', skippedRows.groups)].join('\n'),
@@ -117,7 +117,11 @@ async function assertRowsStaged(
   }
 }
 
-async function assertUniqueSourceIds({ trx, manifest, sourceFile }: ImportContext): Promise<void> {
+async function assertUniqueSourceIds({
+  transaction,
+  manifest,
+  sourceFile,
+}: ImportContext): Promise<void> {
   const { rows } = await sql<{ sourceId: string; firstNumber: number; lastNumber: number }>`
     SELECT source_id COLLATE "C", min(row_number) AS first_number, max(row_number) AS last_number
     FROM staged_rows
@@ -126,7 +130,7 @@ async function assertUniqueSourceIds({ trx, manifest, sourceFile }: ImportContex
     HAVING count(*) > 1
     ORDER BY first_number
     LIMIT 1
-  `.execute(trx);
+  `.execute(transaction);
   const [duplicate] = rows;
   if (duplicate) {
     throw new ImportError(

@@ -10,10 +10,10 @@ const JUNCTION_TOLERANCE_M = 12;
 const VERTEX_GRID_DEGREES = 1e-7;
 
 /** Nodes the roads of all sources together and replaces `road_edges`. Readers are not blocked. */
-export async function rebuildRoadGraph(trx: DatabaseTransaction): Promise<void> {
-  await createLineTable(trx);
-  await createJunctionTable(trx);
-  await createEdgeTable(trx);
+export async function rebuildRoadGraph(transaction: DatabaseTransaction): Promise<void> {
+  await createLineTable(transaction);
+  await createJunctionTable(transaction);
+  await createEdgeTable(transaction);
   await sql`
     DELETE FROM road_edges;
     INSERT INTO road_edges
@@ -27,11 +27,11 @@ export async function rebuildRoadGraph(trx: DatabaseTransaction): Promise<void> 
     ORDER BY road_class, geometry;
     DROP TABLE graph_lines, graph_gaps, graph_junctions, graph_edges;
     ANALYZE roads, road_edges;
-  `.execute(trx);
+  `.execute(transaction);
 }
 
 /** Lists each road's lines in driving direction, plus a connector across each gap at a line's end. */
-async function createLineTable(trx: DatabaseTransaction): Promise<void> {
+async function createLineTable(transaction: DatabaseTransaction): Promise<void> {
   await sql`
     CREATE TEMP TABLE graph_lines AS
     SELECT row_number() OVER () AS id, road_class, speed_mph, direction <> 'both' AS is_one_way,
@@ -57,11 +57,11 @@ async function createLineTable(trx: DatabaseTransaction): Promise<void> {
     INSERT INTO graph_lines
     SELECT -row_number() OVER (), road_class, speed_mph, false, ST_MakeLine(end_point, other_point)
     FROM graph_gaps;
-  `.execute(trx);
+  `.execute(transaction);
 }
 
 /** Lists the points at which each line is split: its ends, its connectors and its crossings. */
-async function createJunctionTable(trx: DatabaseTransaction): Promise<void> {
+async function createJunctionTable(transaction: DatabaseTransaction): Promise<void> {
   await sql`
     CREATE TEMP TABLE graph_junctions AS
     WITH interior_points AS (
@@ -81,11 +81,11 @@ async function createJunctionTable(trx: DatabaseTransaction): Promise<void> {
     SELECT id, ST_LineLocatePoint(geometry, point), point
     FROM interior_points JOIN graph_lines ON id = line_id;
     ANALYZE graph_junctions;
-  `.execute(trx);
+  `.execute(transaction);
 }
 
 /** Makes an edge of each stretch of a line between two consecutive junctions. */
-async function createEdgeTable(trx: DatabaseTransaction): Promise<void> {
+async function createEdgeTable(transaction: DatabaseTransaction): Promise<void> {
   await sql`
     CREATE TEMP TABLE graph_edges AS
     WITH vertices AS (
@@ -113,5 +113,5 @@ async function createEdgeTable(trx: DatabaseTransaction): Promise<void> {
     WHERE start_vertex_id <> end_vertex_id
       OR (end_fraction - start_fraction) * ST_Length(geometry) > ${sql.lit(2 * VERTEX_GRID_DEGREES)};
     ANALYZE graph_edges;
-  `.execute(trx);
+  `.execute(transaction);
 }
