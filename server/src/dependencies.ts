@@ -23,7 +23,7 @@ export interface Dependencies {
   photoStorage: PhotoStorage;
   pushGateway?: PushGateway;
   partnerApiKey: string;
-  /** Addresses and CIDR ranges whose `X-Forwarded-For` header is believed. */
+  /** Addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   rateLimits: RateLimits;
 }

@@ -34,7 +34,7 @@ function createContractRouter(store: ProcessorStore): Hono<{ Bindings: HttpBindi
   router.post('/charges', async (c) => {
     const request = chargeRequestSchema.parse(await c.req.json());
     if ((await store.recordCharge(request)) === 'timeout') {
-      // `finished` rejects when the client gives up and closes the connection.
+      // `finished` rejects when the client times out and closes the connection.
       await finished(c.env.outgoing).catch(() => undefined);
       return c.body(null, 504);
     }

@@ -144,10 +144,10 @@ export function listUnsettledCharges(db: Database) {
 
 /** Moves the clock through the remaining deadlines, and leaves the work to the instances. */
 async function waitUntilSettled({ db, clock }: System) {
-  const timeoutTime = performance.now() + SETTLE_TIMEOUT_MS;
+  const deadlineMs = performance.now() + SETTLE_TIMEOUT_MS;
   const countOpenRows = async () =>
     (await listUnfinishedTrips(db)).length + (await listUnsettledCharges(db)).length;
-  while ((await countOpenRows()) > 0 && performance.now() < timeoutTime) {
+  while ((await countOpenRows()) > 0 && performance.now() < deadlineMs) {
     await clock.advanceTime(5 * MINUTE_MS);
     await sleep(CLOCK_STEP_INTERVAL_MS);
   }

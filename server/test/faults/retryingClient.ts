@@ -76,12 +76,12 @@ export class RetryingClient {
   }
 
   private async retry<Result>(attempt: () => Promise<Result>): Promise<Result> {
-    const timeoutTime = performance.now() + RETRY_TIMEOUT_MS;
+    const deadlineMs = performance.now() + RETRY_TIMEOUT_MS;
     for (;;) {
       try {
         return await attempt();
       } catch (error) {
-        if (performance.now() > timeoutTime) {
+        if (performance.now() > deadlineMs) {
           throw error;
         }
         this.retryCount++;

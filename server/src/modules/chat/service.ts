@@ -10,8 +10,7 @@ import type { MessageInput, MessageListQuery } from './schemas.js';
 import type { MessageRow } from './tables.js';
 
 /** The partner acts for the guide of any trip. */
-type ChatParticipant =
-  { role: 'explorer'; userId: string } | { role: 'guide'; userId?: undefined };
+type ChatParticipant = { role: 'explorer'; userId: string } | { role: 'guide'; userId?: undefined };
 
 function assertChatOpen(participant: ChatParticipant, trip: TripRow): void {
   if (isTerminalStatus(trip.status)) {

@@ -9,12 +9,12 @@ export interface PhotoRow {
 }
 
 /** A deleted user whose files may still exist. */
-interface PhotoDeletionRow {
+interface PhotoDeletionTable {
   userId: string;
   nextAttemptAt: Date;
 }
 
 export interface PhotoTables {
   photos: PhotoRow;
-  photoDeletions: PhotoDeletionRow;
+  photoDeletions: PhotoDeletionTable;
 }

@@ -1,4 +1,4 @@
-interface RatingRow {
+interface RatingTable {
   tripId: string;
   stars: number;
   comment: string | null;
@@ -6,5 +6,5 @@ interface RatingRow {
 }
 
 export interface RatingTables {
-  ratings: RatingRow;
+  ratings: RatingTable;
 }
