@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 /** Something that a phone would show outside the app, such as the dialer or a notification. */
-export interface SystemEvent {
+interface SystemEvent {
   text: string;
   onPress?(): void;
 }

@@ -8,7 +8,7 @@ export const SAMPLE_PLACE_NAME = 'Zapata Falls Trailhead';
 
 const GUIDE_STATUSES = ['accepted', 'guide_en_route', 'arrived', 'in_progress', 'completed'];
 
-export async function findPlace(server: TestServer, token: string, name = SAMPLE_PLACE_NAME) {
+async function findPlace(server: TestServer, token: string, name = SAMPLE_PLACE_NAME) {
   const query = new URLSearchParams({ query: name });
   const { items } = await server.request('GET', `/places?${query}`, { token });
   return items.find((place) => place.name === name);

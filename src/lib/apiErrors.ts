@@ -1,7 +1,7 @@
 import type { Schemas } from './apiTypes';
 
 /** A proxy's error page has none of the members of a problem document. */
-export type Problem = Partial<Schemas['Problem']> & Record<string, unknown>;
+type Problem = Partial<Schemas['Problem']> & Record<string, unknown>;
 
 /** The server answered with an error status. */
 export class ApiError extends Error {

@@ -4,7 +4,7 @@ import type { Schemas } from './apiTypes';
 import { tripSocket } from './tripSocket';
 
 export type Message = Schemas['Message'];
-export type OutgoingMessage = Pick<Message, 'tripId' | 'clientId' | 'body'>;
+type OutgoingMessage = Pick<Message, 'tripId' | 'clientId' | 'body'>;
 
 /** The server's limit. The app checks it too, because a message can be written offline. */
 export const MAX_MESSAGE_CODE_POINTS = 1000;

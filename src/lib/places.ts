@@ -8,7 +8,6 @@ export type PlaceDetail = Schemas['PlaceDetail'];
 export type PlaceKind = Schemas['PlaceKind'];
 export type PlaceCluster = Omit<Schemas['PlaceCluster'], 'bbox'>;
 export type LandType = Schemas['LandType'];
-export type LandUnit = Schemas['LandUnit'];
 export type LandUnitSuggestion = Schemas['LandUnitSuggestion'];
 
 export const PLACE_PAGE_SIZE = 30;

@@ -34,10 +34,7 @@ export interface TripDraft {
 }
 
 /** The fields that decide which guides qualify. */
-export type MatchCriteria = Omit<
-  TripRequest,
-  'clientId' | 'scheduledFor' | 'notes' | 'lat' | 'lon'
->;
+type MatchCriteria = Omit<TripRequest, 'clientId' | 'scheduledFor' | 'notes' | 'lat' | 'lon'>;
 
 export function createTripDraft(place: Place, params: TripDraftParams, now: Date): TripDraft {
   const start = params.scheduledFor ? new Date(params.scheduledFor) : now;

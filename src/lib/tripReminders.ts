@@ -8,7 +8,7 @@ const REMINDER_ID_PREFIX = 'reminder:';
 /** The reminder precedes matching by this long, while cancelling is certain to be free. */
 const REMINDER_LEAD_MS = 15 * MINUTE_MS;
 
-export interface TripReminder {
+interface TripReminder {
   notification: LocalNotification;
   /** By the device's clock. */
   showAt: Date;

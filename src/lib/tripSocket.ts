@@ -6,7 +6,7 @@ import { REQUEST_TIMEOUT_MS } from './apiClient';
 import type { Schemas } from './apiTypes';
 
 export type ServerFrame = Schemas['ServerFrame'];
-export type ClientFrame = Schemas['ClientFrame'];
+type ClientFrame = Schemas['ClientFrame'];
 
 export const HEARTBEAT_INTERVAL_MS = 15 * SECOND_MS;
 const MIN_RECONNECT_DELAY_MS = 0.5 * SECOND_MS;

@@ -8,7 +8,7 @@ const PROVIDER_RETRY_DELAY_MS = 5 * SECOND_MS;
 
 type FixListener = (fix: GeolocationResponse) => void;
 
-export interface PositionWatcher {
+interface PositionWatcher {
   subscribe(listener: FixListener): Unsubscribe;
 }
 

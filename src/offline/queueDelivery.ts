@@ -10,7 +10,7 @@ export interface QueueSender<Item> {
   sendItem(item: Item): Promise<void>;
 }
 
-export interface QueueDelivery {
+interface QueueDelivery {
   /** Starts an attempt at once instead of waiting for the retry delay. */
   flush(): void;
   stop(): void;

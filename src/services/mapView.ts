@@ -36,8 +36,7 @@ export interface MarkerViewProps {
   children: ReactElement;
 }
 
-export type OverlayLayer =
-  CircleLayerSpecification | FillLayerSpecification | LineLayerSpecification;
+type OverlayLayer = CircleLayerSpecification | FillLayerSpecification | LineLayerSpecification;
 
 export interface OverlayProps {
   /** Unique within a map. With `data`, it is also the ID of the GeoJSON source. */

@@ -13,7 +13,7 @@ export const brandMark = {
   ],
 } as const;
 
-export interface LandscapeColors {
+interface LandscapeColors {
   sky: string;
   sun: string;
   /** Ordered from the farthest ridge to the nearest. */

@@ -21,7 +21,7 @@ interface ChartInput extends SolarDay {
   endAt: Date;
 }
 
-export interface DaylightChartGeometry {
+interface DaylightChartGeometry {
   horizonY: number;
   sunPoints: ChartPoint[];
   hikePoints: ChartPoint[];

@@ -1,4 +1,4 @@
-import { getSunset } from './sunset';
+import { getSolarDay } from './sunset';
 
 const DENVER = { lat: 39.7392, lon: -104.9903, timeZone: 'America/Denver' };
 const FAIRBANKS = { lat: 64.8378, lon: -147.7164, timeZone: 'America/Anchorage' };
@@ -13,7 +13,7 @@ it.each([
   ['a day that ends past midnight', FAIRBANKS, '2027-06-21T09:00-08:00', '2027-06-22T00:47-08:00'],
   ['a place west of the date line', GUAM, '2027-06-21T06:00+10:00', '2027-06-21T18:50+10:00'],
 ])('finds the sunset for %s', (_, place, startAt, expected) => {
-  const sunset = getSunset({ ...place, startAt: new Date(startAt) });
+  const { sunset } = getSolarDay({ ...place, startAt: new Date(startAt) });
 
   expect(Math.abs(sunset - new Date(expected))).toBeLessThan(TOLERANCE_MS);
 });
@@ -22,5 +22,5 @@ it.each([
   ['2027-06-21T12:00-08:00', 'polar_day'],
   ['2027-12-21T12:00-09:00', 'polar_night'],
 ])('reports %s in Utqiagvik as %s', (startAt, expected) => {
-  expect(getSunset({ ...UTQIAGVIK, startAt: new Date(startAt) })).toBe(expected);
+  expect(getSolarDay({ ...UTQIAGVIK, startAt: new Date(startAt) }).sunset).toBe(expected);
 });

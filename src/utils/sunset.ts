@@ -2,7 +2,7 @@ import { getTimes } from 'suncalc';
 import type { Coordinates } from './coordinates';
 import { fromWallClockTime, toCalendarDate } from './timeZone';
 
-export interface SunInput extends Coordinates {
+interface SunInput extends Coordinates {
   timeZone: string;
   startAt: Date;
 }
@@ -12,6 +12,7 @@ export type Sunset = Date | 'polar_day' | 'polar_night';
 export interface SolarDay {
   sunrise: Date | null;
   solarNoon: Date;
+  /** The sunset after `solarNoon`. It can be past midnight. */
   sunset: Sunset;
 }
 
@@ -20,9 +21,4 @@ export function getSolarDay({ lat, lon, timeZone, startAt }: SunInput): SolarDay
   const localNoon = fromWallClockTime(`${toCalendarDate(startAt, timeZone)}T12:00`, timeZone);
   const { sunrise, solarNoon, sunset, alwaysDown } = getTimes(localNoon, lat, lon);
   return { sunrise, solarNoon, sunset: sunset ?? (alwaysDown ? 'polar_night' : 'polar_day') };
-}
-
-/** Returns the sunset after solar noon on the local date of `startAt`. It can be past midnight. */
-export function getSunset(input: SunInput): Sunset {
-  return getSolarDay(input).sunset;
 }

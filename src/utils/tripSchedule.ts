@@ -9,12 +9,12 @@ const MAX_LEAD_MS = 72 * HOUR_MS;
 /** Keeps the suggested slot valid while the explorer completes the form. */
 const FORM_COMPLETION_MS = 10 * MINUTE_MS;
 
-export interface SlotRange {
+interface SlotRange {
   start: Date;
   end: Date;
 }
 
-export interface SlotSelection {
+interface SlotSelection {
   slot: Date;
   /** The limit that the requested instant was moved to, if any. */
   appliedLimit: 'earliest' | 'latest' | null;

@@ -10,7 +10,7 @@ import type {
 } from '../../src/services/mapView';
 import type { MapCamera } from '../../src/utils/mapCamera';
 
-export interface FakeMapService extends MapService {
+interface FakeMapService extends MapService {
   /** The camera of every programmatic move, oldest first. */
   cameraMoves: MapCamera[];
   /** The props of the mounted overlays, by ID. */

@@ -8,7 +8,7 @@ export interface FakeRequest {
 }
 
 /** A JSON body, a `Response`, or a function of the request that returns or resolves to either. */
-export type FakeResponder = object | ((request: FakeRequest) => unknown);
+type FakeResponder = object | ((request: FakeRequest) => unknown);
 
 export function createProblemResponse(status: number, problem: object = {}) {
   return Response.json({ status, ...problem }, { status });

@@ -20,7 +20,7 @@ export function resolveEachPermission(result: string) {
     Object.fromEntries(permissions.map((permission) => [permission, result]));
 }
 
-export const storedValues = new Map<string, string>();
+const storedValues = new Map<string, string>();
 export const keychainPasswords = new Map<string, string>();
 
 export const nativeModules = {

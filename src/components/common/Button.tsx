@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'outline' | 'text' | 'danger' | 'dangerText';
+type ButtonVariant = 'primary' | 'outline' | 'text' | 'danger' | 'dangerText';
 
 interface ButtonProps {
   label: string;

@@ -19,7 +19,7 @@ const MAX_REUSE_DISTANCE_MI = 10;
 
 type GuidePages = InfiniteData<GuidePage, string | undefined>;
 
-export interface NearbyGuides {
+interface NearbyGuides {
   guides: Guide[];
   totalCount: number;
 }

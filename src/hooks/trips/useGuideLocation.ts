@@ -19,7 +19,7 @@ export function useGuideLocation({ id, guideLocation, acceptedAt }: Trip): Guide
   });
 }
 
-export interface GuideProgress {
+interface GuideProgress {
   location: GuideLocation;
   /** At least one minute, so that a guide who is still driving never reads as "0 min". */
   etaMs: number;

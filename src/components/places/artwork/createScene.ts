@@ -22,7 +22,7 @@ const PALETTE_NAMES: Record<PlaceKind, [ArtworkPaletteName, ...ArtworkPaletteNam
   overlook: ['rose', 'amber', 'blue', 'teal'],
 };
 
-export interface Scene {
+interface Scene {
   sky: ArtworkPalette['sky'];
   /** Ordered from back to front. */
   shapes: Shape[];
