@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import type { PermissionStatus, Unsubscribe } from '../../src/services/common';
+import type { PermissionService, PermissionStatus, Unsubscribe } from '../../src/services/common';
 import type { Coordinates } from '../../src/utils/coordinates';
 
 export const SCREEN_SIZES = {
@@ -18,7 +18,7 @@ export const POSITIONS = {
 
 export const CAMERA_HARDWARE_STATES = ['working', 'failing', 'absent'] as const;
 
-export type PermissionName = 'location' | 'camera' | 'photoLibrary' | 'notifications';
+type PermissionName = 'location' | 'camera' | 'photoLibrary' | 'notifications';
 
 export interface DeviceState extends Record<PermissionName, PermissionStatus> {
   isOffline: boolean;
@@ -60,9 +60,16 @@ export function watchDeviceSetting<Key extends keyof DeviceState>(
 }
 
 /** Simulates a user who accepts the system prompt. */
-export async function requestDevicePermission(name: PermissionName): Promise<PermissionStatus> {
+async function requestDevicePermission(name: PermissionName): Promise<PermissionStatus> {
   if (useDeviceStore.getState()[name] === 'undetermined') {
     useDeviceStore.setState({ [name]: 'granted' });
   }
   return useDeviceStore.getState()[name];
+}
+
+export function createPermissionService(name: PermissionName): PermissionService {
+  return {
+    checkPermission: async () => useDeviceStore.getState()[name],
+    requestPermission: () => requestDevicePermission(name),
+  };
 }

@@ -1,13 +1,8 @@
 import { checkMultiple, requestMultiple, RESULTS, type Permission } from 'react-native-permissions';
-import type { PermissionStatus } from '../services/common';
-
-export interface PermissionMethods {
-  checkPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
-}
+import type { PermissionService } from '../services/common';
 
 /** `permissions` are requested together, and any one of them is sufficient. */
-export function createPermissionMethods(permissions: Permission[]): PermissionMethods {
+export function createPermissionMethods(permissions: Permission[]): PermissionService {
   // Android's check cannot tell a refused permission from one that was never requested.
   let wasRefused = false;
 

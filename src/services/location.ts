@@ -1,5 +1,5 @@
 import type { Coordinates } from '../utils/coordinates';
-import type { PermissionStatus, Unsubscribe } from './common';
+import type { PermissionService, Unsubscribe } from './common';
 
 export interface DevicePosition extends Coordinates {
   accuracyM: number;
@@ -7,9 +7,7 @@ export interface DevicePosition extends Coordinates {
   locatedAt: string;
 }
 
-export interface LocationService {
-  checkPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+export interface LocationService extends PermissionService {
   /** Resolves with a recent fix, and rejects when none arrives before the adapter's timeout. */
   getCurrentPosition(): Promise<DevicePosition>;
   /** Reports the first fix and then each movement. Requires a granted permission. */

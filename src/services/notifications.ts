@@ -1,4 +1,4 @@
-import type { PermissionStatus, Unsubscribe } from './common';
+import type { PermissionService, Unsubscribe } from './common';
 
 export interface NotificationTarget {
   tripId: string;
@@ -12,9 +12,7 @@ export interface LocalNotification extends NotificationTarget {
   body: string;
 }
 
-export interface NotificationService {
-  checkPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
+export interface NotificationService extends PermissionService {
   showNotification(notification: LocalNotification): Promise<void>;
   scheduleNotification(notification: LocalNotification, showAt: Date): Promise<void>;
   getScheduledIds(): Promise<string[]>;

@@ -1,11 +1,6 @@
 import type { Skia, SkTypeface } from '@shopify/react-native-skia';
 import type { ComponentType, Ref } from 'react';
-import type { PermissionStatus } from './common';
-
-export interface PermissionService {
-  checkPermission(): Promise<PermissionStatus>;
-  requestPermission(): Promise<PermissionStatus>;
-}
+import type { PermissionService } from './common';
 
 export type CameraLens = 'back' | 'front';
 

@@ -1,5 +1,5 @@
-import type { CameraInfo, PermissionService, PhotoServices } from '../../../src/services/photos';
-import { requestDevicePermission, useDeviceStore, type PermissionName } from '../deviceStore';
+import type { CameraInfo, PhotoServices } from '../../../src/services/photos';
+import { createPermissionService, useDeviceStore } from '../deviceStore';
 import { recordSystemEvent } from '../systemEvents';
 import { PreviewCameraView } from './PreviewCameraView';
 import { previewPhotoFiles } from './previewPhotoFiles';
@@ -8,13 +8,6 @@ const CAMERAS: CameraInfo[] = [
   { lens: 'back', hasFlash: true },
   { lens: 'front', hasFlash: false },
 ];
-
-function createPermissionService(name: PermissionName): PermissionService {
-  return {
-    checkPermission: async () => useDeviceStore.getState()[name],
-    requestPermission: () => requestDevicePermission(name),
-  };
-}
 
 export function createPreviewPhotoServices(): PhotoServices {
   return {

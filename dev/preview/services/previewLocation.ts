@@ -1,7 +1,7 @@
 import type { DevicePosition, LocationService } from '../../../src/services/location';
 import {
+  createPermissionService,
   POSITIONS,
-  requestDevicePermission,
   useDeviceStore,
   watchDeviceSetting,
 } from '../deviceStore';
@@ -13,8 +13,7 @@ function readPosition(): DevicePosition | null {
 }
 
 export const previewLocation: LocationService = {
-  checkPermission: async () => useDeviceStore.getState().location,
-  requestPermission: () => requestDevicePermission('location'),
+  ...createPermissionService('location'),
   async getCurrentPosition() {
     const position = readPosition();
     if (!position) {

@@ -9,7 +9,7 @@ import type {
 import { SECOND_MS } from '../../../src/utils/duration';
 import { FakePushGateway } from '../../FakePushGateway';
 import { apiUrl } from '../apiUrl';
-import { requestDevicePermission, useDeviceStore } from '../deviceStore';
+import { createPermissionService, useDeviceStore } from '../deviceStore';
 import { recordSystemEvent } from '../systemEvents';
 import { previewNetwork } from './previewNetwork';
 
@@ -38,8 +38,7 @@ function removeFromSchedule(id: string): boolean {
 }
 
 const notifications: NotificationService = {
-  checkPermission: async () => useDeviceStore.getState().notifications,
-  requestPermission: () => requestDevicePermission('notifications'),
+  ...createPermissionService('notifications'),
 
   async showNotification(notification) {
     if (useDeviceStore.getState().notifications === 'granted') {

@@ -1,4 +1,4 @@
-import type { PermissionService } from '../../services/photos';
+import type { PermissionService } from '../../services/common';
 
 /** A permission query runs offline, and again on each return from Settings. */
 export const DEVICE_QUERY_OPTIONS = { networkMode: 'always', staleTime: 0, gcTime: 0 } as const;

@@ -1,7 +1,8 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
 import { Platform } from 'react-native';
 import { PERMISSIONS } from 'react-native-permissions';
-import type { PermissionService, PhotoLibraryService } from '../../services/photos';
+import type { PermissionService } from '../../services/common';
+import type { PhotoLibraryService } from '../../services/photos';
 import { createPermissionMethods } from '../permissions';
 
 /** From Android 10 on, an app adds its own photos without a permission. */
