@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UNITED_STATES_CAMERA, useFinderCamera } from '../../hooks/places/useFinderCamera';
 import type { PlaceResults } from '../../hooks/places/usePlaceResults';
 import { closeTopLayer, setViewport, useFinderStore } from '../../stores/finderStore';
-import { useLocationStore } from '../../stores/locationStore';
 import { useTheme } from '../../styles/theme';
 import { spacing, TOUCH_TARGET_SIZE } from '../../styles/tokens';
 import { SOS_BUTTON_SIZE } from '../emergency/SosButton';
@@ -14,11 +13,6 @@ import { UserPositionOverlay } from '../map/UserPositionOverlay';
 import { StatusBarScrim } from '../common/StatusBarScrim';
 import { FINDER_HEADER_HEIGHT } from './FinderHeader';
 import { ResultMarkers } from './ResultMarkers';
-
-function UserPosition(): ReactElement | null {
-  const position = useLocationStore((state) => state.position);
-  return position && <UserPositionOverlay point={position} />;
-}
 
 interface FinderMapProps {
   results: PlaceResults;
@@ -49,7 +43,7 @@ export function FinderMap({ results, bottomInset }: FinderMapProps): ReactElemen
         onPress={closeTopLayer}
       >
         <LandTintOverlay landTypes={landTypes} />
-        <UserPosition />
+        <UserPositionOverlay />
         {!isCovered && <ResultMarkers clusters={results.clusters} />}
       </MapCanvas>
       <StatusBarScrim color={colors.mapLand} />

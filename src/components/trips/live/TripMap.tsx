@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { calculateTripBounds } from '../../../lib/tripBounds';
 import type { Trip, TripStatus } from '../../../lib/trips';
 import { isGuideTraveling } from '../../../lib/tripStatus';
-import { useLocationStore } from '../../../stores/locationStore';
 import { radii, spacing } from '../../../styles/tokens';
 import { IconButton } from '../../common/IconButton';
 import { MapCanvas, type MapCanvasHandle } from '../../map/MapCanvas';
@@ -19,11 +18,6 @@ import { TripMapCamera } from './TripMapCamera';
 const PANEL_OVERLAP = radii.sheet;
 const MARKER_CLEARANCE = 48;
 const TOP_BAR_HEIGHT = 56;
-
-function ExplorerPosition(): ReactElement | null {
-  const position = useLocationStore((state) => state.position);
-  return position && <UserPositionOverlay point={position} />;
-}
 
 /** Shows the search radius until a guide accepts, and then the guide and the route. */
 export function TripMap({ trip }: { trip: Trip }): ReactElement {
@@ -65,7 +59,7 @@ export function TripMap({ trip }: { trip: Trip }): ReactElement {
             isDashed={trip.guideLocation?.isDistanceEstimated}
           />
         )}
-        <ExplorerPosition />
+        <UserPositionOverlay />
         <DestinationMarker place={trip.place} />
         <GuideMarker key={trip.guideId} trip={trip} />
       </MapCanvas>
