@@ -8,7 +8,7 @@ import { useMemo } from 'react';
 import type { ApiClient } from '../lib/apiClient';
 import { getErrorMessage } from '../lib/apiErrors';
 import { showToast } from '../lib/toast';
-import { isSessionUser } from '../stores/sessionUser';
+import { isSessionUser } from '../stores/sessionStore';
 import { useApi } from './useApi';
 import { useUser } from './useUser';
 

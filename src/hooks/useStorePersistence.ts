@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import type { StoreApi } from 'zustand';
 import { buildUserKey, readJson } from '../offline/storageKeys';
 import { useServices } from '../services/appServices';
-import { isSessionUser } from '../stores/sessionUser';
+import { isSessionUser } from '../stores/sessionStore';
 import { useUser } from './useUser';
 
 /** Keeps the user's `store` across restarts, and resets it on unmount. Mount it once per store. */

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../services/common';
 import type { KeyValueStorage } from '../services/storage';
 import { useFinderStore } from './finderStore';
 import { cacheListedPlaces, cacheOpenedPlaces, usePlaceCacheStore } from './placeCacheStore';
-import { isSessionUser } from './sessionUser';
+import { isSessionUser } from './sessionStore';
 
 /** Restores the places of `userId`, then stores each change. Stopping it resets the stores. */
 export function startPlacePersistence(

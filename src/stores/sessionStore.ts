@@ -21,13 +21,18 @@ export function getSessionToken(): string | null {
   return useSessionStore.getState().session?.token ?? null;
 }
 
+/** Returns false once `userId` has signed out. An expired session still belongs to its user. */
+export function isSessionUser(userId: string): boolean {
+  return useSessionStore.getState().session?.user.id === userId;
+}
+
 export function startSession(credentials: Credentials): void {
   useSessionStore.setState({ session: { ...credentials, hasSkippedCard: false } });
 }
 
 /** Ignores a late response that belongs to an earlier user. */
 export function setSessionUser(user: User): void {
-  if (useSessionStore.getState().session?.user.id === user.id) {
+  if (isSessionUser(user.id)) {
     updateSession({ user });
   }
 }

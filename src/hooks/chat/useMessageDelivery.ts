@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { postMessage, sendMessageFrame } from '../../lib/messages';
 import { isMessagePending, type QueuedMessage } from '../../offline/chatQueue';
-import { isSessionUser } from '../../stores/sessionUser';
+import { isSessionUser } from '../../stores/sessionStore';
 import { useHasQueuedAlert } from '../emergency/useAlerts';
 import { useIsSocketConnected } from '../trips/useTripSocket';
 import { useApi } from '../useApi';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { buildTripReminder, replaceReminders } from '../../lib/tripReminders';
 import { useServices } from '../../services/appServices';
 import { useServerClockStore } from '../../stores/serverClockStore';
-import { isSessionUser } from '../../stores/sessionUser';
+import { isSessionUser } from '../../stores/sessionStore';
 import { useOpenTrips } from '../trips/useOpenTrips';
 import { useUser } from '../useUser';
 import { useNotificationPermission } from './useNotificationPermission';
