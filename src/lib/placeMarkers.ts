@@ -3,6 +3,7 @@ import type { Coordinates } from '../utils/coordinates';
 import { calculateDistanceMi } from '../utils/distance';
 import {
   calculateBounds,
+  calculateLongitudeSpan,
   MAX_MAP_ZOOM,
   type CameraTarget,
   type MapBounds,
@@ -30,7 +31,7 @@ export function toSingleClusters(places: Place[]): PlaceCluster[] {
 
 /** Doubles the viewport, so that a pan reveals mounted markers. Supercluster wraps the result. */
 export function addOverscan([west, south, east, north]: MapBounds): MapBounds {
-  const lonSpan = east >= west ? east - west : east - west + 360;
+  const lonSpan = calculateLongitudeSpan(west, east);
   const latMargin = (north - south) / 2;
   return [west - lonSpan / 2, south - latMargin, west + 1.5 * lonSpan, north + latMargin];
 }

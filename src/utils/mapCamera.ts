@@ -43,6 +43,10 @@ function wrapLongitude(lon: number): number {
   return lon - 360 * Math.floor((lon + 180) / 360);
 }
 
+export function calculateLongitudeSpan(west: number, east: number): number {
+  return east >= west ? east - west : east - west + 360;
+}
+
 function clampZoom(zoom: number): number {
   return Math.min(MAX_MAP_ZOOM, Math.max(MIN_MAP_ZOOM, zoom));
 }
@@ -73,7 +77,7 @@ function fitCameraToBounds(
   { bounds: [west, south, east, north], maxZoom = DEFAULT_FIT_MAX_ZOOM }: BoundsTarget,
   size: MapSize,
 ): MapCamera {
-  const lonSpan = east >= west ? east - west : east - west + 360;
+  const lonSpan = calculateLongitudeSpan(west, east);
   const northY = projectLatitude(north);
   const southY = projectLatitude(south);
   const worldSize = Math.min(size.width / (lonSpan / 360), size.height / (southY - northY));

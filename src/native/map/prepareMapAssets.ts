@@ -5,11 +5,11 @@ import {
   MainBundlePath,
   mkdir,
   moveFile,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 
 import basemapManifest from '../../styles/map/basemapManifest.json';
+import { deleteIfPresent } from '../files';
 
 /** The name of `src/assets/map` in the iOS bundle and in the Android assets. */
 const ASSET_DIRECTORY_NAME = 'map';
@@ -23,9 +23,7 @@ async function copyAndroidAssets(): Promise<string> {
   }
 
   // Any remaining content is an older version or an interrupted copy.
-  if (await exists(parentDirectory)) {
-    await unlink(parentDirectory);
-  }
+  await deleteIfPresent(parentDirectory);
   await mkdir(parentDirectory);
   const temporaryDirectory = `${parentDirectory}/partial`;
   await copyFileAssets(ASSET_DIRECTORY_NAME, temporaryDirectory);
