@@ -56,6 +56,11 @@ export function formatDriveTime({ driveMinutes, isDistanceEstimated }: PlaceDeta
   return isDistanceEstimated ? `about ${duration}` : duration;
 }
 
+/** Formats as "2,000 ft of climbing". */
+export function formatElevationGain(elevationGainFt: number): string {
+  return `${Math.round(elevationGainFt).toLocaleString('en-US')} ft of climbing`;
+}
+
 export function isVerificationOverdue(
   lastVerifiedAt: string,
   timeZone: string,

@@ -5,6 +5,8 @@ import { formatCount } from '../utils/text';
 import { getZoneAbbreviation } from '../utils/timeZone';
 import type { Trip } from './trips';
 
+export const OFFLINE_REQUEST_MESSAGE = 'You’re offline. Requesting a guide needs a signal.';
+
 export function formatGroupSize(groupSize: number): string {
   return formatCount(groupSize, 'person', 'people');
 }

@@ -12,13 +12,14 @@ import { GuideProfile, GuideProfileSkeleton } from '../components/guides/GuidePr
 import { useGuide } from '../hooks/guides/useGuide';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { Guide } from '../lib/guides';
+import { OFFLINE_REQUEST_MESSAGE } from '../lib/tripFormat';
 import { formatCompactCents } from '../utils/money';
 
 function getDisabledReason(guide: Guide, isOnline: boolean): string | null {
   if (guide.backgroundCheck !== 'passed') {
     return 'This guide isn’t taking trips.';
   }
-  return isOnline ? null : 'You’re offline. Requesting a guide needs a signal.';
+  return isOnline ? null : OFFLINE_REQUEST_MESSAGE;
 }
 
 export function GuideProfileScreen({

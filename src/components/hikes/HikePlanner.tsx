@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useHikePlan, type HikePlanState, type HikeSchedule } from '../../hooks/hikes/useHikePlan';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatElevationGain } from '../../lib/placeFacts';
 import type { Place } from '../../lib/places';
+import { OFFLINE_REQUEST_MESSAGE } from '../../lib/tripFormat';
 import { formatDay, formatZonedTime } from '../../utils/dateFormat';
 import { formatDuration, MINUTE_MS } from '../../utils/duration';
 import { formatMiles, joinDetails } from '../../utils/text';
@@ -24,7 +26,7 @@ function describeTrail({ trailMiles, elevationGainFt }: Place): string {
     trailMiles ? formatMiles(trailMiles) : null,
     elevationGainFt === null
       ? 'Climbing unknown, so allow extra time'
-      : `${Math.round(elevationGainFt).toLocaleString('en-US')} ft of climbing`,
+      : formatElevationGain(elevationGainFt),
   ]);
 }
 
@@ -41,7 +43,7 @@ function getDisabledReason({ schedule, now }: HikePlanState, isOnline: boolean):
   if (schedule.startAt > getSlotRange(now).end) {
     return 'You can book a guide up to three days ahead.';
   }
-  return isOnline ? null : 'You’re offline. Requesting a guide needs a signal.';
+  return isOnline ? null : OFFLINE_REQUEST_MESSAGE;
 }
 
 export function HikePlanner({ place }: { place: Place }): ReactElement {

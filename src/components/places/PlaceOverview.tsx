@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useActivityLabel } from '../../hooks/useActivities';
 import { useOpenDirections } from '../../hooks/useOpenDirections';
-import { isHike, PLACE_KIND_LABELS } from '../../lib/placeFacts';
+import { formatElevationGain, isHike, PLACE_KIND_LABELS } from '../../lib/placeFacts';
 import type { PlaceDetail } from '../../lib/places';
 import { getActivityIcon } from '../common/activityIcons';
 import { AppText } from '../common/AppText';
@@ -25,9 +25,7 @@ export function PlaceOverview({ place }: { place: PlaceDetail }): ReactElement {
   const navigation = useNavigation();
   const getActivityLabel = useActivityLabel();
   const openDirections = useOpenDirections();
-  const climb = place.elevationGainFt
-    ? `${Math.round(place.elevationGainFt).toLocaleString('en-US')} ft of climbing`
-    : null;
+  const climb = place.elevationGainFt ? formatElevationGain(place.elevationGainFt) : null;
   return (
     <>
       <Column gap="xs">

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useIsAbroad } from '../../hooks/places/useIsAbroad';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Place } from '../../lib/places';
+import { OFFLINE_REQUEST_MESSAGE } from '../../lib/tripFormat';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Column, Row } from '../common/Stack';
@@ -17,7 +18,7 @@ function useDisabledReason(place: Place): string | null {
   if (isAbroad) {
     return 'Not available in this area';
   }
-  return isOnline ? null : 'You’re offline. Requesting a guide needs a signal.';
+  return isOnline ? null : OFFLINE_REQUEST_MESSAGE;
 }
 
 interface RequestGuideRowProps {

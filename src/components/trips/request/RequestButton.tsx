@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useActiveTrip } from '../../../hooks/trips/useActiveTrip';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUser } from '../../../hooks/useUser';
+import { OFFLINE_REQUEST_MESSAGE } from '../../../lib/tripFormat';
 import { Button } from '../../common/Button';
 import { ErrorNotice } from '../../common/ErrorNotice';
 import { Notice } from '../../common/Notice';
@@ -32,7 +33,7 @@ export function RequestButton({
 
   function getDisabledReason(): string | null | undefined {
     if (!isOnline) {
-      return 'You’re offline. Requesting a guide needs a signal.';
+      return OFFLINE_REQUEST_MESSAGE;
     }
     if (activeTrip && !isScheduled) {
       return 'You already have a trip under way. You can still schedule one for later.';
