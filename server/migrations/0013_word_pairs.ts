@@ -23,14 +23,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       RETURN pairs;
     END $$;
 
+    DROP INDEX places_search_index;
     -- GIN tests the columns in this order. A search has many cell keys, so they come last.
-    CREATE INDEX places_pair_search_index ON places USING gin (
+    CREATE INDEX places_search_index ON places USING gin (
       get_word_pairs(name_words), get_prefixes(name_words), activities, (ARRAY[land_type]),
       get_cell_keys(lat, lon)
     ) WHERE deleted_at IS NULL;
     ANALYZE places;
-    -- Dropping blocks searches until the commit, so it follows the slow statements.
-    DROP INDEX places_search_index;
-    ALTER INDEX places_pair_search_index RENAME TO places_search_index;
   `.execute(db);
 }

@@ -62,7 +62,9 @@ export async function publishEvents(db: Database, events: RealtimeEvent[]): Prom
  * A RETURNING column that publishes `event` as `publishEvents` does, if the statement writes its
  * row. It saves a frequent write its second round trip.
  */
-export function selectPublication(event: RealtimeEvent): AliasedRawBuilder<unknown, 'publication'> {
+export function buildPublishColumn(
+  event: RealtimeEvent,
+): AliasedRawBuilder<unknown, 'publication'> {
   return sql`pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.as('publication');
 }
 

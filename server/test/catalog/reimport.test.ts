@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
+import { waitForBlockedConnection } from '../support/databaseLocks.js';
 import { setUpTestApp } from '../support/testApp.js';
 import { createUserFixture } from '../support/userFixture.js';
 import {
@@ -150,13 +150,6 @@ describe('a failed import', () => {
 });
 
 describe('concurrency', () => {
-  async function countBlockedConnections() {
-    const { rows } = await sql`
-      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
-    `.execute(app.db);
-    return rows.length;
-  }
-
   it('serves the previous catalog until the import commits', async () => {
     await importPlaces(features, WITH_SOURCE_ID);
     const changedFeatures = [createPointFeature({ id: 1, name: 'Beech' }), ...features.slice(2)];
@@ -169,7 +162,7 @@ describe('concurrency', () => {
       .forUpdate()
       .execute();
     const pendingImport = importPlaces(changedFeatures, WITH_SOURCE_ID);
-    await expect.poll(countBlockedConnections, { timeout: 30_000 }).toBe(1);
+    await waitForBlockedConnection(app.db);
 
     const names = await requestNames('/places?query=aspen&lat=37&lon=-105');
     await blocker.rollback().execute();

@@ -1,6 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../src/clock.js';
@@ -10,6 +9,7 @@ import {
   declinePendingCharge,
   listCapturedAmounts,
 } from '../payments/paymentScenario.js';
+import { waitForBlockedConnection } from '../support/databaseLocks.js';
 import { findTablesContaining } from '../support/databaseSearch.js';
 import { listPhotoFiles, postPhoto } from '../support/photoFixture.js';
 import { setUpTestApp } from '../support/testApp.js';
@@ -60,13 +60,6 @@ function acknowledgeAlert(alertId: string) {
   return app.requestAsPartner('POST', `/partner/emergency-alerts/${alertId}/acknowledge`);
 }
 
-async function countBlockedQueries() {
-  const { rows } = await sql`
-    SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
-  `.execute(app.db);
-  return rows.length;
-}
-
 describe('personal data', () => {
   it('is found by the search before deletion', async () => {
     const { user, personalValues } = await createUserWithHistory();
@@ -109,7 +102,7 @@ describe('personal data', () => {
     const transaction = await app.db.startTransaction().execute();
     await lockTrip(transaction, trip.id);
     const deletion = deleteAccount(trip.user);
-    await expect.poll(countBlockedQueries, { timeout: 20_000 }).toBe(1);
+    await waitForBlockedConnection(app.db);
 
     await transaction.insertInto('ratings').values(rating).execute();
     await transaction.commit().execute();

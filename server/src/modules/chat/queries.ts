@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../db/database.js';
 import { PREPARED } from '../../db/preparedStatements.js';
 import { createPage, type Page } from '../../http/pagination.js';
-import { selectPublication } from '../../realtime/events.js';
+import { buildPublishColumn } from '../../realtime/events.js';
 import type { TripRow } from '../trips/tables.js';
 import type { MessageListQuery } from './schemas.js';
 import type { MessageRow } from './tables.js';
@@ -31,7 +31,7 @@ export async function insertMessage(
     .insertInto('messages')
     .values({ ...newMessage, id: messageId, tripId, sequence: nextSequence })
     .returningAll()
-    .returning(selectPublication({ type: 'message', ...event }))
+    .returning(buildPublishColumn({ type: 'message', ...event }))
     .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   return message;

@@ -67,7 +67,7 @@ export async function acceptOffer(dependencies: Dependencies, offerId: string): 
 }
 
 export function declineOffer(dependencies: Dependencies, offerId: string): Promise<TripRow> {
-  return respondToOffer(dependencies, offerId, async (transaction, trip, _guideId, now) => {
-    return continueMatching(transaction, trip, 'declined', now);
-  });
+  return respondToOffer(dependencies, offerId, (transaction, trip, _guideId, now) =>
+    continueMatching(transaction, trip, 'declined', now),
+  );
 }

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database.js';
 import { PREPARED } from '../../db/preparedStatements.js';
 import { createPage, type Page } from '../../http/pagination.js';
-import { selectPublication } from '../../realtime/events.js';
+import { buildPublishColumn } from '../../realtime/events.js';
 import { type OfferListQuery, serializeOffer } from './schemas.js';
 import type { OfferRow, OfferStatus } from './tables.js';
 
@@ -22,7 +22,7 @@ export async function insertPendingOffer(
       conflict.column('guideId').where('status', '=', sql.lit('pending')).doNothing(),
     )
     .returning(
-      selectPublication({ type: 'offer', tripId: offer.tripId, offer: serializeOffer(offer) }),
+      buildPublishColumn({ type: 'offer', tripId: offer.tripId, offer: serializeOffer(offer) }),
     )
     .modifyEnd(PREPARED)
     .executeTakeFirst();

@@ -11,7 +11,7 @@ import type { PlaceSearchPage } from './schemas.js';
 
 const UNITED_STATES_CENTER: Coordinates = { lat: 39.83, lon: -98.58 };
 
-export interface PlaceSearch extends PlaceFilters {
+interface PlaceSearch extends PlaceFilters {
   query: string;
   bbox?: BoundingBox;
   /** Without it, places are sorted from the center of `bbox` and have no `distanceMi`. */

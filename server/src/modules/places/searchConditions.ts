@@ -15,7 +15,7 @@ import type { PrefixGroups } from './nameRules.js';
 /** Reading one row takes about as long as scanning this many index entries. */
 const INDEX_ENTRIES_PER_ROW = 400;
 
-/** One word or one group of chips, in two equivalent forms. */
+/** One word, the activities or the land types, in two equivalent forms. */
 interface SearchCondition {
   indexTest: Condition;
   /** PostgreSQL cannot use an index for this form, so it tests the rows that it has read. */
@@ -33,7 +33,7 @@ function createWordCondition(prefixes: string[]): SearchCondition {
   };
 }
 
-function createChipCondition(filters: PlaceFilters): SearchCondition {
+function createFilterGroupCondition(filters: PlaceFilters): SearchCondition {
   const indexTest = createFilterCondition(filters);
   return {
     indexTest,
@@ -49,13 +49,13 @@ function listConditions(
   prefixGroups: PrefixGroups,
   { activities, landTypes }: PlaceFilters,
 ): SearchCondition[] {
-  const chipGroups = [
+  const filterGroups = [
     { activities, landTypes: [] },
     { activities: [], landTypes },
   ];
   return [
     ...prefixGroups.map(createWordCondition),
-    ...chipGroups.filter(hasFilters).map(createChipCondition),
+    ...filterGroups.filter(hasFilters).map(createFilterGroupCondition),
   ];
 }
 

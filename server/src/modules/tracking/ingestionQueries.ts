@@ -7,7 +7,7 @@ import type { TripTrackingRow } from './tables.js';
 
 // Rows are locked in ID order, so that the batches of two instances cannot deadlock.
 
-export type TrackedTrip = Pick<
+type TrackedTrip = Pick<
   TripTrackingRow,
   'tripId' | 'userId' | 'guideId' | 'routeId' | 'speedHistory'
 >;

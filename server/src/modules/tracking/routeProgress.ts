@@ -16,7 +16,7 @@ export interface MeasuredRoute {
   isDistanceEstimated: boolean;
 }
 
-export interface RouteProgress {
+interface RouteProgress {
   remainingDistanceM: number;
   isDistanceEstimated: boolean;
   isOffRoute: boolean;

@@ -22,7 +22,6 @@ export function findTripRow(
     .selectFrom('trips')
     .selectAll()
     .where((eb) => eb.and(key))
-    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 

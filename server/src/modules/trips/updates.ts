@@ -2,7 +2,7 @@ import type { DatabaseTransaction } from '../../db/database.js';
 import { PREPARED } from '../../db/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
-import { createTripEvent, selectPublication } from '../../realtime/events.js';
+import { createTripEvent, buildPublishColumn } from '../../realtime/events.js';
 import { insertStatusMessage } from '../chat/systemMessages.js';
 import { retryMatchingNearGuide } from '../matching/retries.js';
 import { updateTracking } from '../tracking/lifecycle.js';
@@ -10,6 +10,7 @@ import { ASSIGNED_STATUSES, type TripStatus } from './status.js';
 import type { TripProgress, TripRow } from './tables.js';
 import { getNextStatus, type TripAction } from './transitions.js';
 
+/** Omit a column to keep it: an `undefined` value would reach the returned trip. */
 export type TripChanges = Partial<TripProgress>;
 
 export type LockedTripCallback<Result> = (
@@ -63,7 +64,7 @@ async function writeNextVersion(
     .set({ ...changes, version })
     .where('id', '=', previous.id)
     .where('version', '=', previous.version)
-    .returning(selectPublication(createTripEvent(previous, trip)))
+    .returning(buildPublishColumn(createTripEvent(previous, trip)))
     .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow(
       () => new Error(`trip ${trip.id} is not at version ${previous.version}`),
