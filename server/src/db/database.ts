@@ -3,7 +3,7 @@ import pg from 'pg';
 
 import { SetupError } from '../cli/runCommand.js';
 import { SECOND_MS } from '../clock.js';
-import { createPreparingPool } from './preparedStatements.js';
+import { createPreparingPool } from './preparingPool.js';
 import type { Tables } from './tables.js';
 
 /** A connection pool or a transaction. */

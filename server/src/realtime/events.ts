@@ -1,7 +1,7 @@
-import { type AliasedRawBuilder, sql } from 'kysely';
+import { type AliasedRawBuilder, type Expression, sql } from 'kysely';
 
 import type { Database } from '../db/database.js';
-import { PREPARED } from '../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../db/preparedQuery.js';
 import type { MessageRow } from '../modules/chat/tables.js';
 import type { Offer } from '../modules/matching/schemas.js';
 import {
@@ -49,23 +49,26 @@ export type ContentEvent =
 
 export type RealtimeEvent = ContentEvent | { type: 'token_revocation'; userId: string };
 
+const publishQuery = prepareQuery(
+  (_db, { eventsJson }: Placeholders<{ eventsJson: string }>) => sql`
+    SELECT count(pg_notify(${EVENT_CHANNEL}, payload))
+    FROM json_array_elements_text(${eventsJson}) AS payload
+  `,
+);
+
 /** Sends `events` to every instance when the transaction of `db` commits, and never otherwise. */
 export async function publishEvents(db: Database, events: RealtimeEvent[]): Promise<void> {
-  await sql`
-    SELECT count(pg_notify(${EVENT_CHANNEL}, payload))
-    FROM json_array_elements_text(${JSON.stringify(events)}) AS payload
-    ${PREPARED}
-  `.execute(db);
+  await publishQuery.execute(db, { eventsJson: JSON.stringify(events) });
 }
 
 /**
  * A RETURNING column that publishes `event` as `publishEvents` does, if the statement writes its
- * row. It saves a frequent write its second round trip.
+ * row. It saves a frequent write its second round trip. pg sends an object as JSON.
  */
 export function buildPublishColumn(
-  event: RealtimeEvent,
+  event: Expression<RealtimeEvent>,
 ): AliasedRawBuilder<unknown, 'publication'> {
-  return sql`pg_notify(${EVENT_CHANNEL}, ${JSON.stringify(event)})`.as('publication');
+  return sql`pg_notify(${EVENT_CHANNEL}, ${event})`.as('publication');
 }
 
 /** `previousTrip` is null for a new trip. */

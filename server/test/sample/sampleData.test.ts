@@ -91,7 +91,7 @@ describe('catalog', () => {
 
 describe('roads', () => {
   it("pass within 10 m of the preview's default position", async () => {
-    const snapPoints = await findSnapPoints(app.db, PREVIEW_POSITION, trailhead, METERS_PER_MILE);
+    const snapPoints = await findSnapPoints(app.db, PREVIEW_POSITION, trailhead);
 
     expect(snapPoints?.origin.distanceM).toBeLessThan(10);
   });

@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import type { TokenKind } from './tables.js';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -39,18 +39,28 @@ export async function issueToken(
   return token;
 }
 
+const validTokenQuery = prepareQuery(
+  (
+    db,
+    { tokenHash, kinds, now }: Placeholders<{ tokenHash: Buffer; kinds: TokenKind[]; now: Date }>,
+  ) =>
+    db
+      .selectFrom('authTokens')
+      .select(['id', 'userId', 'expiresAt'])
+      .where('tokenHash', '=', tokenHash)
+      .where('kind', '=', db.fn.any(kinds))
+      .where('expiresAt', '>', now),
+);
+
 export function findValidToken(
   db: Database,
   token: string,
   acceptedKinds: TokenKind[],
   now: Date,
 ): Promise<ValidToken | undefined> {
-  return db
-    .selectFrom('authTokens')
-    .select(['id', 'userId', 'expiresAt'])
-    .where('tokenHash', '=', hashToken(token))
-    .where('kind', 'in', acceptedKinds)
-    .where('expiresAt', '>', now)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  return validTokenQuery.executeTakeFirst(db, {
+    tokenHash: hashToken(token),
+    kinds: acceptedKinds,
+    now,
+  });
 }

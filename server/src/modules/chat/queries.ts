@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import { createPage, type Page } from '../../http/pagination.js';
-import { buildPublishColumn } from '../../realtime/events.js';
+import { buildPublishColumn, type ChatEvent } from '../../realtime/events.js';
 import type { TripRow } from '../trips/tables.js';
 import type { MessageListQuery } from './schemas.js';
 import type { MessageRow } from './tables.js';
@@ -14,39 +14,54 @@ export const MESSAGE_PAGE_SIZE = 200;
 
 type NewMessage = Pick<MessageRow, 'senderRole' | 'clientId' | 'body' | 'sentAt'>;
 
+type MessageKey = Pick<MessageRow, 'id'> | Pick<MessageRow, 'tripId' | 'senderRole' | 'clientId'>;
+
+const insertMessageQuery = prepareQuery(
+  (
+    db,
+    { event, ...message }: Placeholders<Omit<MessageRow, 'sequence'> & { event: ChatEvent }>,
+  ) => {
+    const sequence = sql<number>`(
+      SELECT coalesce(max(sequence), 0) + 1 FROM messages WHERE trip_id = ${message.tripId}
+    )`;
+    return db
+      .insertInto('messages')
+      .values({ ...message, sequence })
+      .returningAll()
+      .returning(buildPublishColumn(event));
+  },
+);
+
 /** Stores and publishes a message. The caller holds the lock on `trip`, which orders `sequence`. */
 export async function insertMessage(
   transaction: DatabaseTransaction,
   { id: tripId, userId, guideId, status }: TripRow,
-  newMessage: NewMessage,
+  { senderRole, clientId, body, sentAt }: NewMessage,
 ): Promise<MessageRow> {
-  const nextSequence = sql<number>`(
-    SELECT coalesce(max(sequence), 0) + 1 FROM messages WHERE trip_id = ${tripId}
-  )`;
-  const messageId = randomUUID();
-  const { senderRole } = newMessage;
+  const id = randomUUID();
   const isAcceptance = senderRole === 'system' && status === 'accepted';
-  const event = { messageId, senderRole, tripId, userId, guideId, isAcceptance };
-  const { publication, ...message } = await transaction
-    .insertInto('messages')
-    .values({ ...newMessage, id: messageId, tripId, sequence: nextSequence })
-    .returningAll()
-    .returning(buildPublishColumn({ type: 'message', ...event }))
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow();
+  const [row] = await insertMessageQuery.execute(transaction, {
+    id,
+    tripId,
+    senderRole,
+    clientId,
+    body,
+    sentAt,
+    event: { type: 'message', messageId: id, senderRole, tripId, userId, guideId, isAcceptance },
+  });
+  const { publication, ...message } = row!;
   return message;
 }
 
-export function findMessage(
-  db: Database,
-  criteria: Pick<MessageRow, 'id'> | Pick<MessageRow, 'tripId' | 'senderRole' | 'clientId'>,
-): Promise<MessageRow | undefined> {
-  return db
+const messageQuery = prepareQuery((db, key: Placeholders<Partial<MessageRow>>) =>
+  db
     .selectFrom('messages')
     .selectAll()
-    .where((eb) => eb.and(criteria))
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+    .where((eb) => eb.and(key)),
+);
+
+export function findMessage(db: Database, key: MessageKey): Promise<MessageRow | undefined> {
+  return messageQuery.executeTakeFirst(db, key);
 }
 
 /** Lists one page of a trip's messages, oldest first. */

@@ -1,7 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import type { Tables } from '../../db/tables.js';
 import { buildDistanceM } from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
@@ -25,7 +25,7 @@ export function selectCandidates(
     );
 }
 
-export async function rankCandidates(db: Database, trip: TripRow): Promise<CandidateRanking> {
+const rankingQuery = prepareQuery((db, trip: Placeholders<TripRow>) => {
   const orderedIds = selectCandidates(db, trip).orderBy(sql`
     guides.id = ${trip.referralGuideId} DESC,
     guides.id = ${trip.requestedGuideId} DESC,
@@ -34,7 +34,7 @@ export async function rankCandidates(db: Database, trip: TripRow): Promise<Candi
     guides.id COLLATE "C"
   `);
   // Reading the array in order looks up pending offers only until a free guide is found.
-  const { rows } = await sql<CandidateRanking>`
+  return sql<CandidateRanking>`
     WITH ranking AS MATERIALIZED (SELECT ARRAY${orderedIds} AS ids)
     SELECT cardinality(ids) AS candidate_count, (
       SELECT candidate.id FROM unnest(ids) WITH ORDINALITY AS candidate (id, rank)
@@ -43,7 +43,10 @@ export async function rankCandidates(db: Database, trip: TripRow): Promise<Candi
       LIMIT 1
     ) AS best_guide_id
     FROM ranking
-    ${PREPARED}
-  `.execute(db);
-  return rows[0]!;
+  `;
+});
+
+export async function rankCandidates(db: Database, trip: TripRow): Promise<CandidateRanking> {
+  const [ranking] = await rankingQuery.execute(db, trip);
+  return ranking!;
 }

@@ -1,7 +1,9 @@
+import assert from 'node:assert';
+
 import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import type { Tables } from '../../db/tables.js';
 import { buildIsWithin, isOnTrip, NEARBY_RADIUS_MI } from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
@@ -111,16 +113,21 @@ export function summarizeGuideRates(
     .executeTakeFirstOrThrow();
 }
 
+const eligibilityQuery = prepareQuery(
+  (db, { guideId, ...criteria }: Placeholders<MatchCriteria & { guideId: string }>) =>
+    db
+      .selectFrom('guides')
+      .select([buildIneligibilityReason(criteria).as('ineligibilityReason'), 'baseRateCents'])
+      .where('id', '=', guideId),
+);
+
 /** Reads the rate in the same statement, so it is the rate that passed the check. */
-export function checkEligibility(
+export async function checkEligibility(
   db: Database,
   criteria: MatchCriteria,
   guideId: string,
 ): Promise<{ ineligibilityReason: IneligibilityReason | null; baseRateCents: number }> {
-  return db
-    .selectFrom('guides')
-    .select([buildIneligibilityReason(criteria).as('ineligibilityReason'), 'baseRateCents'])
-    .where('id', '=', guideId)
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow();
+  const eligibility = await eligibilityQuery.executeTakeFirst(db, { ...criteria, guideId });
+  assert(eligibility, `guide ${guideId} does not exist`);
+  return eligibility;
 }

@@ -2,9 +2,9 @@ import type { DatabaseTransaction } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
 import type { TripRow } from '../trips/tables.js';
-import { changeTrip, transitionTrip } from '../trips/updates.js';
+import { transitionTrip } from '../trips/updates.js';
 import { checkEligibility } from './eligibility.js';
-import { findOffer, updatePendingOffer } from './queries.js';
+import { findOffer, lockTripOfOffer, updatePendingOffer } from './queries.js';
 import { continueMatching } from './service.js';
 
 type OfferResponse<Result> = (
@@ -15,19 +15,19 @@ type OfferResponse<Result> = (
 ) => Promise<Result>;
 
 /** Runs `respond` with the offer's trip locked. Throws 409 unless the offer is still pending. */
-async function respondToOffer<Result>(
-  dependencies: Dependencies,
+function respondToOffer<Result>(
+  { db, clock }: Dependencies,
   offerId: string,
   respond: OfferResponse<Result>,
 ): Promise<Result> {
-  const offer = await findOffer(dependencies.db, offerId);
-  if (!offer) {
-    throw createNotFoundError('offer', offerId);
-  }
-  return changeTrip(dependencies, { id: offer.tripId }, async (transaction, trip, now) => {
-    // The trip's lock guards its offers, so only a read after the lock is current.
-    const currentOffer = await findOffer(transaction, offerId);
-    if (currentOffer?.status !== 'pending' || now >= offer.expiresAt) {
+  return db.transaction().execute(async (transaction) => {
+    const trip = await lockTripOfOffer(transaction, offerId);
+    const offer = await findOffer(transaction, offerId);
+    if (!trip || !offer) {
+      throw createNotFoundError('offer', offerId);
+    }
+    const now = clock.now();
+    if (offer.status !== 'pending' || now >= offer.expiresAt) {
       throw new ProblemError(409, 'offer_not_pending', `offer ${offerId} is no longer pending`);
     }
     return respond(transaction, trip, offer.guideId, now);

@@ -1,13 +1,26 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import type { Database, DatabaseTransaction } from '../../db/database.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import { createPage, type Page } from '../../http/pagination.js';
-import { buildPublishColumn } from '../../realtime/events.js';
+import { buildPublishColumn, type RealtimeEvent } from '../../realtime/events.js';
+import type { TripRow } from '../trips/tables.js';
 import { type OfferListQuery, serializeOffer } from './schemas.js';
 import type { OfferRow, OfferStatus } from './tables.js';
+
+const insertOfferQuery = prepareQuery(
+  (db, { event, ...offer }: Placeholders<OfferRow & { event: RealtimeEvent }>) =>
+    db
+      .insertInto('offers')
+      .values(offer)
+      .onConflict((conflict) =>
+        conflict.column('guideId').where('status', '=', sql.lit('pending')).doNothing(),
+      )
+      .returning(buildPublishColumn(event)),
+);
 
 /** Stores and publishes an offer. Returns false when the guide already holds another trip's. */
 export async function insertPendingOffer(
@@ -15,42 +28,55 @@ export async function insertPendingOffer(
   fields: Omit<OfferRow, 'id' | 'status'>,
 ): Promise<boolean> {
   const offer: OfferRow = { ...fields, id: randomUUID(), status: 'pending' };
-  const insertedRow = await db
-    .insertInto('offers')
-    .values(offer)
-    .onConflict((conflict) =>
-      conflict.column('guideId').where('status', '=', sql.lit('pending')).doNothing(),
-    )
-    .returning(
-      buildPublishColumn({ type: 'offer', tripId: offer.tripId, offer: serializeOffer(offer) }),
-    )
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
-  return insertedRow !== undefined;
+  const insertedRows = await insertOfferQuery.execute(db, {
+    ...offer,
+    event: { type: 'offer', tripId: offer.tripId, offer: serializeOffer(offer) },
+  });
+  return insertedRows.length > 0;
 }
+
+const offerQuery = prepareQuery((db, { id }: Placeholders<{ id: string }>) =>
+  db.selectFrom('offers').selectAll().where('id', '=', id),
+);
 
 export function findOffer(db: Database, id: string): Promise<OfferRow | undefined> {
-  return db
-    .selectFrom('offers')
-    .selectAll()
-    .where('id', '=', id)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  return offerQuery.executeTakeFirst(db, { id });
 }
 
-export function updatePendingOffer(
+const lockOfferTripQuery = prepareQuery((db, { offerId }: Placeholders<{ offerId: string }>) =>
+  db
+    .selectFrom('trips')
+    .selectAll()
+    .where('id', '=', db.selectFrom('offers').select('tripId').where('id', '=', offerId))
+    .forNoKeyUpdate(),
+);
+
+/** The trip's lock also guards its offers. */
+export function lockTripOfOffer(
+  transaction: DatabaseTransaction,
+  offerId: string,
+): Promise<TripRow | undefined> {
+  return lockOfferTripQuery.executeTakeFirst(transaction, { offerId });
+}
+
+const updateOfferQuery = prepareQuery(
+  (db, { tripId, status }: Placeholders<Pick<OfferRow, 'tripId' | 'status'>>) =>
+    db
+      .updateTable('offers')
+      .set({ status })
+      .where('tripId', '=', tripId)
+      .where('status', '=', 'pending')
+      .returning('guideId'),
+);
+
+export async function updatePendingOffer(
   db: Database,
   tripId: string,
   status: OfferStatus,
-): Promise<OfferRow> {
-  return db
-    .updateTable('offers')
-    .set({ status })
-    .where('tripId', '=', tripId)
-    .where('status', '=', 'pending')
-    .returningAll()
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow();
+): Promise<{ guideId: string }> {
+  const offer = await updateOfferQuery.executeTakeFirst(db, { tripId, status });
+  assert(offer, `trip ${tripId} has no pending offer`);
+  return offer;
 }
 
 export async function listPendingOffers(

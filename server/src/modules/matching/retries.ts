@@ -2,7 +2,7 @@ import { expressionBuilder, sql } from 'kysely';
 
 import { addMilliseconds } from '../../clock.js';
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import type { Dependencies } from '../../dependencies.js';
 import { NEARBY_RADIUS_MI } from '../guides/expressions.js';
 import { METERS_PER_MILE } from '../routing/distance.js';
@@ -28,13 +28,8 @@ const waitingTrip = {
   maxRateCents: ref('waiting.maxRateCents'),
 };
 
-/** Makes the longest-waiting trips that the guide could now take due at once. */
-export async function retryMatchingNearGuide(
-  db: Database,
-  guideId: string,
-  now: Date,
-): Promise<void> {
-  await sql`
+const earlyRetryQuery = prepareQuery(
+  (db, { guideId, now }: Placeholders<{ guideId: string; now: Date }>) => sql`
     UPDATE trips SET next_deadline_at = least(next_deadline_at, ${now})
     WHERE id = ANY (ARRAY(
       SELECT id FROM trips AS waiting
@@ -50,8 +45,16 @@ export async function retryMatchingNearGuide(
       LIMIT ${MAX_EARLY_RETRY_COUNT}
       FOR NO KEY UPDATE SKIP LOCKED
     ))
-    ${PREPARED}
-  `.execute(db);
+  `,
+);
+
+/** Makes the longest-waiting trips that the guide could now take due at once. */
+export async function retryMatchingNearGuide(
+  db: Database,
+  guideId: string,
+  now: Date,
+): Promise<void> {
+  await earlyRetryQuery.execute(db, { guideId, now });
 }
 
 /**

@@ -1,14 +1,13 @@
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
+
+const guideNameQuery = prepareQuery((db, { guideId }: Placeholders<{ guideId: string | null }>) =>
+  db.selectFrom('guides').select('name').where('id', '=', guideId),
+);
 
 /** Returns the name by which messages and notifications refer to a guide: the first name. */
 export async function getGuideDisplayName(db: Database, guideId: string | null): Promise<string> {
-  const guide = await db
-    .selectFrom('guides')
-    .select('name')
-    .where('id', '=', guideId)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const guide = await guideNameQuery.executeTakeFirst(db, { guideId });
   return guide?.name.split(' ')[0] ?? 'Your guide';
 }
 

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import type { ChargeKind, ChargeRow, ChargeStatus } from './tables.js';
 
 interface NewCharge {
@@ -37,18 +37,20 @@ export async function insertCharge(db: Database, charge: NewCharge, now: Date): 
     .execute();
 }
 
-/** Lists the declined fares and fees that no retry has replaced. */
-export function listUnpaidCharges(db: Database, userId: string): Promise<ChargeRow[]> {
-  return db
+const unpaidChargesQuery = prepareQuery((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
     .selectFrom('charges')
     .selectAll()
     .where('userId', '=', userId)
     .where('status', '=', 'failed')
     .where('kind', '!=', 'tip')
     .where('isSuperseded', '=', false)
-    .orderBy('tripId')
-    .modifyEnd(PREPARED)
-    .execute();
+    .orderBy('tripId'),
+);
+
+/** Lists the declined fares and fees that no retry has replaced. */
+export function listUnpaidCharges(db: Database, userId: string): Promise<ChargeRow[]> {
+  return unpaidChargesQuery.execute(db, { userId });
 }
 
 export async function isPaymentBlocked(db: Database, userId: string): Promise<boolean> {

@@ -2,10 +2,11 @@ import type { LineString } from 'geojson';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
-import type { Coordinates } from './distance.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
+import { type Coordinates, METERS_PER_MILE } from './distance.js';
 import { createBoundingBoxSql, createPointSql } from './geometrySql.js';
 
+const MAX_SNAP_DISTANCE_M = METERS_PER_MILE;
 const SNAP_CANDIDATE_COUNT = 16;
 /** Within `nearRadiusM` of a route's end, a tier's roads usually reach the tier above. */
 const ROAD_TIERS = [
@@ -44,27 +45,35 @@ export interface RoadPath {
   driveSeconds: number;
 }
 
-/** Finds the nearest points of two connected edges, which passes over an isolated parking loop. */
-export async function findSnapPoints(
-  db: Database,
-  from: Coordinates,
-  to: Coordinates,
-  maxDistanceM: number,
-): Promise<SnapPoints | undefined> {
-  const { rows } = await sql<SnapPoints>`
-    WITH origins AS MATERIALIZED (${createSnapCandidatesSql(from, maxDistanceM)}),
-      destinations AS MATERIALIZED (${createSnapCandidatesSql(to, maxDistanceM)})
+const snapPointsQuery = prepareQuery(
+  (
+    _db,
+    ends: Placeholders<{ fromLat: number; fromLon: number; toLat: number; toLon: number }>,
+  ) => sql<SnapPoints>`
+    WITH origins AS MATERIALIZED (${createSnapCandidatesSql(ends.fromLat, ends.fromLon)}),
+      destinations AS MATERIALIZED (${createSnapCandidatesSql(ends.toLat, ends.toLon)})
     SELECT origins.snap_point AS origin, destinations.snap_point AS destination
     FROM origins JOIN destinations USING (component_id)
     ORDER BY origins.distance_m + destinations.distance_m
     LIMIT 1
-    ${PREPARED}
-  `.execute(db);
-  return rows[0];
+  `,
+);
+
+/** Finds the nearest points of two connected edges, which passes over an isolated parking loop. */
+export function findSnapPoints(
+  db: Database,
+  from: Coordinates,
+  to: Coordinates,
+): Promise<SnapPoints | undefined> {
+  const ends = { fromLat: from.lat, fromLon: from.lon, toLat: to.lat, toLon: to.lon };
+  return snapPointsQuery.executeTakeFirst(db, ends);
 }
 
-function createSnapCandidatesSql(position: Coordinates, maxDistanceM: number): RawBuilder<unknown> {
-  const point = sql`ST_Point(${position.lon}, ${position.lat}, 4326)`;
+function createSnapCandidatesSql(
+  lat: RawBuilder<number>,
+  lon: RawBuilder<number>,
+): RawBuilder<unknown> {
+  const point = sql`ST_Point(${lon}, ${lat}, 4326)`;
   return sql`
     SELECT component_id, distance_m, json_build_object(
       'edgeId', id, 'startVertexId', start_vertex_id, 'endVertexId', end_vertex_id,
@@ -73,13 +82,13 @@ function createSnapCandidatesSql(position: Coordinates, maxDistanceM: number): R
     ) AS snap_point
     FROM (
       SELECT * FROM road_edges
-      WHERE geometry && ${createBoundingBoxSql(point, maxDistanceM)}
+      WHERE geometry && ${createBoundingBoxSql(point, MAX_SNAP_DISTANCE_M)}
       ORDER BY geometry <-> ${point}
       LIMIT ${sql.lit(SNAP_CANDIDATE_COUNT)}
     ) AS nearby_edges,
       find_closest_point(geometry, ${point}) AS closest_point,
       ST_Distance(closest_point::geography, ${point}::geography) AS distance_m
-    WHERE distance_m <= ${maxDistanceM}
+    WHERE distance_m <= ${MAX_SNAP_DISTANCE_M}
   `;
 }
 

@@ -16,7 +16,6 @@ const HIGHWAY_SPEED_MPS = convertMphToMps(60);
 const LOCAL_DISTANCE_M = 50 * METERS_PER_MILE;
 
 const ACCESS_SPEED_MPS = convertMphToMps(15);
-const MAX_SNAP_DISTANCE_M = METERS_PER_MILE;
 const MAX_ROUTED_DISTANCE_M = 200 * METERS_PER_MILE;
 
 const MIN_MARGIN_M = 5000;
@@ -58,7 +57,7 @@ async function findRoadRoute(
   if (straightDistanceM > MAX_ROUTED_DISTANCE_M) {
     return undefined;
   }
-  const snapPoints = await findSnapPoints(db, from, to, MAX_SNAP_DISTANCE_M);
+  const snapPoints = await findSnapPoints(db, from, to);
   if (!snapPoints) {
     return undefined;
   }

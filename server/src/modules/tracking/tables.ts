@@ -1,4 +1,4 @@
-import type { Generated, JSONColumnType, Selectable } from 'kysely';
+import type { Generated, Insertable, JSONColumnType, Selectable } from 'kysely';
 
 import type { SpeedHistory } from './eta.js';
 import type { GuideLocation, RouteGeometry } from './schemas.js';
@@ -26,7 +26,9 @@ interface TripTrackingTable {
   nextRerouteAt: Date | null;
 }
 
+export type NewTripRoute = Insertable<TripRouteTable>;
 export type TripRouteRow = Selectable<TripRouteTable>;
+export type NewTripTracking = Insertable<TripTrackingTable>;
 export type TripTrackingRow = Selectable<TripTrackingTable>;
 
 export interface TrackingTables {

@@ -1,5 +1,4 @@
 import type { DatabaseTransaction } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createValidationError, type FieldError, ProblemError } from '../../http/problem.js';
 import { createTripEvent, publishEvents } from '../../realtime/events.js';
@@ -8,7 +7,7 @@ import { startMatching } from '../matching/service.js';
 import { isPaymentBlocked } from '../payments/charges.js';
 import { lockUser } from '../users/queries.js';
 import type { UserRow } from '../users/tables.js';
-import { countTrips, findTripRow } from './queries.js';
+import { countScheduledTrips, findTripRow, hasActiveTrip, insertTrip } from './queries.js';
 import type { TripRequest } from './requestSchemas.js';
 import { calculateMatchingStart, isSchedulable, MAX_SCHEDULED_TRIP_COUNT } from './schedule.js';
 import type { TripRow } from './tables.js';
@@ -64,14 +63,14 @@ async function assertWithinTripLimits(
   userId: string,
   { scheduledFor }: TripRequest,
 ): Promise<void> {
-  if (!scheduledFor && (await countTrips(transaction, userId, 'active')) > 0) {
+  if (!scheduledFor && (await hasActiveTrip(transaction, userId))) {
     throw new ProblemError(409, 'trip_active', 'the user already has an active trip', {
       userMessage: 'You already have a trip under way. Finish or cancel it first.',
     });
   }
   if (
     scheduledFor &&
-    (await countTrips(transaction, userId, 'upcoming')) >= MAX_SCHEDULED_TRIP_COUNT
+    (await countScheduledTrips(transaction, userId)) >= MAX_SCHEDULED_TRIP_COUNT
   ) {
     throw new ProblemError(
       409,
@@ -106,26 +105,21 @@ export function createTrip(
     await assertWithinTripLimits(transaction, userId, request);
 
     const { placeLocation, ...criteria } = form.criteria;
-    const trip = await transaction
-      .insertInto('trips')
-      .values({
-        ...criteria,
-        clientId,
-        status: scheduledFor ? 'scheduled' : 'requested',
-        placeId: request.placeId,
-        placeLat: form.placePosition.lat,
-        placeLon: form.placePosition.lon,
-        groupSize: request.groupSize,
-        scheduledFor,
-        referralCode: request.referralCode || null,
-        acceptHigherTier: request.acceptHigherTier,
-        notes: request.notes || null,
-        nextDeadlineAt: scheduledFor && calculateMatchingStart(scheduledFor),
-        createdAt: now,
-      })
-      .returningAll()
-      .modifyEnd(PREPARED)
-      .executeTakeFirstOrThrow();
+    const trip = await insertTrip(transaction, {
+      ...criteria,
+      clientId,
+      status: scheduledFor ? 'scheduled' : 'requested',
+      placeId: request.placeId,
+      placeLat: form.placePosition.lat,
+      placeLon: form.placePosition.lon,
+      groupSize: request.groupSize,
+      scheduledFor,
+      referralCode: request.referralCode || null,
+      acceptHigherTier: request.acceptHigherTier,
+      notes: request.notes || null,
+      nextDeadlineAt: scheduledFor && calculateMatchingStart(scheduledFor),
+      createdAt: now,
+    });
     if (scheduledFor) {
       await publishEvents(transaction, [createTripEvent(null, trip)]);
       return trip;

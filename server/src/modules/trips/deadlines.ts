@@ -3,7 +3,7 @@ import type { DatabaseTransaction } from '../../db/database.js';
 import { continueMatching, startMatching } from '../matching/service.js';
 import { isPaymentBlocked } from '../payments/charges.js';
 import { cancelTripAsSystem } from './lifecycle.js';
-import { countTrips } from './queries.js';
+import { hasActiveTrip } from './queries.js';
 import type { TripRow } from './tables.js';
 import { postponeDeadlines } from './updates.js';
 
@@ -31,7 +31,7 @@ async function activateScheduledTrip(
   }
   const isUserFree =
     (await tryLockUser(transaction, trip.userId)) &&
-    (await countTrips(transaction, trip.userId, 'active')) === 0;
+    !(await hasActiveTrip(transaction, trip.userId));
   if (!isUserFree) {
     return postponeDeadlines(transaction, trip, {
       nextDeadlineAt: addMilliseconds(now, ACTIVE_TRIP_POLL_INTERVAL_MS),

@@ -1,10 +1,11 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import type { Tables } from '../../db/tables.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundError } from '../../http/problem.js';
+import { type TripTracking, tripTrackingJson } from '../tracking/queries.js';
 import { loadRelations, type TripRelations } from './relations.js';
 import type { AssignedTripsQuery } from './requestSchemas.js';
 import type { PartnerTrip } from './schemas.js';
@@ -12,7 +13,8 @@ import { serializeTripFields } from './serialization.js';
 import { ASSIGNED_STATUSES } from './status.js';
 import type { TripRow } from './tables.js';
 
-type PartnerTripRow = TripRow & Pick<PartnerTrip, 'place' | 'explorerName'>;
+type PartnerTripRow = TripRow &
+  Pick<PartnerTrip, 'place' | 'explorerName'> & { tracking: TripTracking | null };
 
 /** One statement, because the partner socket reads every version of every trip. */
 function selectPartnerTrips(db: Database): SelectQueryBuilder<Tables, 'trips', PartnerTripRow> {
@@ -25,6 +27,7 @@ function selectPartnerTrips(db: Database): SelectQueryBuilder<Tables, 'trips', P
         SELECT json_build_object('name', name, 'lat', lat, 'lon', lon, 'timeZone', time_zone)
         FROM places WHERE places.id = place_id
       )`.as('place'),
+      tripTrackingJson.as('tracking'),
     ]);
 }
 
@@ -36,6 +39,7 @@ function serializePartnerTrip(
   // A partner sees nothing about the explorer's card.
   const { chargedCard, declineMessage, tipDeclineMessage, ...sharedFields } = serializeTripFields(
     trip,
+    trip.tracking,
     relations,
     now,
   );
@@ -43,19 +47,20 @@ function serializePartnerTrip(
     ...sharedFields,
     place: trip.place,
     explorerName: trip.explorerName,
-    routeDriveSeconds: relations.trackingByTripId.get(trip.id)?.routeDriveSeconds ?? null,
+    routeDriveSeconds: trip.tracking?.routeDriveSeconds ?? null,
   };
 }
+
+const partnerTripQuery = prepareQuery((db, { id }: Placeholders<{ id: string }>) =>
+  selectPartnerTrips(db).where('id', '=', id),
+);
 
 export async function findPartnerTrip(
   db: Database,
   id: string,
   now: Date,
 ): Promise<PartnerTrip | undefined> {
-  const trip = await selectPartnerTrips(db)
-    .where('id', '=', id)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const trip = await partnerTripQuery.executeTakeFirst(db, { id });
   return trip && serializePartnerTrip(trip, await loadRelations(db, [trip]), now);
 }
 

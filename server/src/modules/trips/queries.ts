@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import type { TripListQuery } from './requestSchemas.js';
 import { ACTIVE_STATUSES, TERMINAL_STATUSES } from './status.js';
-import type { TripRow } from './tables.js';
+import type { NewTrip, TripRow } from './tables.js';
 
 const STATUSES_BY_FILTER = {
   upcoming: ['scheduled'],
@@ -25,22 +25,34 @@ export function findTripRow(
     .executeTakeFirst();
 }
 
-export async function countTrips(
-  db: Database,
-  userId: string,
-  filter: keyof typeof STATUSES_BY_FILTER,
-): Promise<number> {
+const insertTripQuery = prepareQuery((db, trip: Placeholders<NewTrip>) =>
+  db.insertInto('trips').values(trip).returningAll(),
+);
+
+export async function insertTrip(db: Database, newTrip: NewTrip): Promise<TripRow> {
+  const [trip] = await insertTripQuery.execute(db, newTrip);
+  return trip!;
+}
+
+const activeTripQuery = prepareQuery((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
+    .selectFrom('trips')
+    .select('id')
+    .where('userId', '=', userId)
+    // Literals let the prepared plan use the partial index of active trips.
+    .where(sql<boolean>`status IN (${sql.join(ACTIVE_STATUSES.map(sql.lit))})`),
+);
+
+export async function hasActiveTrip(db: Database, userId: string): Promise<boolean> {
+  return (await activeTripQuery.execute(db, { userId })).length > 0;
+}
+
+export async function countScheduledTrips(db: Database, userId: string): Promise<number> {
   const { tripCount } = await db
     .selectFrom('trips')
     .select(db.fn.countAll<number>().as('tripCount'))
     .where('userId', '=', userId)
-    // Literals let the prepared plan use the partial index of active trips.
-    .where(
-      'status',
-      'in',
-      STATUSES_BY_FILTER[filter].map((status) => sql.lit(status)),
-    )
-    .modifyEnd(PREPARED)
+    .where('status', '=', 'scheduled')
     .executeTakeFirstOrThrow();
   return tripCount;
 }

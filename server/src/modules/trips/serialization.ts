@@ -3,6 +3,7 @@ import { SEARCH_RADIUS_MI } from '../matching/eligibility.js';
 import { MATCHING_TIMEOUT_MS } from '../matching/timeouts.js';
 import { summarizeTripCharges } from '../payments/charges.js';
 import { calculateTipDeadline, calculateTipPresets } from '../payments/tipRules.js';
+import type { TripTracking } from '../tracking/queries.js';
 import { calculateFreeCancelDeadline, calculateLateCancelFeeCents } from './cancelFee.js';
 import { calculateFare, calculateRunningFare } from './fare.js';
 import type { TripRelations } from './relations.js';
@@ -53,10 +54,10 @@ function serializeFare(
 
 export function serializeTripFields(
   trip: TripRow,
-  { charges, ratings, trackingByTripId }: TripRelations,
+  tracking: TripTracking | null,
+  { charges, ratings }: TripRelations,
   now: Date,
 ): Omit<Trip, 'place' | 'guide' | 'requestedGuide'> {
-  const tracking = trackingByTripId.get(trip.id);
   return {
     id: trip.id,
     clientId: trip.clientId,

@@ -1,4 +1,4 @@
-import type { Generated, GeneratedAlways, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Insertable, Selectable } from 'kysely';
 
 import type { CancelReason, TripStatus } from './status.js';
 
@@ -61,6 +61,7 @@ export interface TripTable extends TripProgressColumns {
   plannedStartAt: GeneratedAlways<Date>;
 }
 
+export type NewTrip = Insertable<TripTable>;
 export type TripProgress = Selectable<TripProgressColumns>;
 export type TripRow = Selectable<TripTable>;
 

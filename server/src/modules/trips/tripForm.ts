@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import { createValidationError, ProblemError } from '../../http/problem.js';
 import { isInUnitedStates } from '../catalog/unitedStates.js';
 import { formatGeography } from '../guides/expressions.js';
@@ -25,17 +25,19 @@ function assertInServiceArea({ lat, lon }: Pick<TripForm, 'lat' | 'lon'>, subjec
   }
 }
 
+const listedPlaceQuery = prepareQuery((db, { placeId }: Placeholders<{ placeId: number }>) =>
+  db
+    .selectFrom('places')
+    .select(['lat', 'lon', 'activities'])
+    .where('id', '=', placeId)
+    .where('deletedAt', 'is', null),
+);
+
 async function getBookablePlace(
   db: Database,
   { placeId, activity }: TripForm,
 ): Promise<Coordinates> {
-  const place = await db
-    .selectFrom('places')
-    .select(['lat', 'lon', 'activities'])
-    .where('id', '=', placeId)
-    .where('deletedAt', 'is', null)
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  const place = await listedPlaceQuery.executeTakeFirst(db, { placeId });
   if (!place) {
     throw createValidationError([
       {

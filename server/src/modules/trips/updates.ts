@@ -1,8 +1,10 @@
+import assert from 'node:assert';
+
 import type { DatabaseTransaction } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundError, ProblemError } from '../../http/problem.js';
-import { createTripEvent, buildPublishColumn } from '../../realtime/events.js';
+import { buildPublishColumn, createTripEvent, type TripEvent } from '../../realtime/events.js';
 import { insertStatusMessage } from '../chat/systemMessages.js';
 import { retryMatchingNearGuide } from '../matching/retries.js';
 import { updateTracking } from '../tracking/lifecycle.js';
@@ -10,7 +12,7 @@ import { ASSIGNED_STATUSES, type TripStatus } from './status.js';
 import type { TripProgress, TripRow } from './tables.js';
 import { getNextStatus, type TripAction } from './transitions.js';
 
-/** Omit a column to keep it: an `undefined` value would reach the returned trip. */
+/** Omit a column to keep it: `undefined` writes NULL. */
 export type TripChanges = Partial<TripProgress>;
 
 export type LockedTripCallback<Result> = (
@@ -18,6 +20,10 @@ export type LockedTripCallback<Result> = (
   trip: TripRow,
   now: Date,
 ) => Promise<Result>;
+
+const lockTripQuery = prepareQuery((db, { id }: Placeholders<{ id: string }>) =>
+  db.selectFrom('trips').selectAll().where('id', '=', id).forNoKeyUpdate(),
+);
 
 /**
  * Locks the trip until the transaction ends. Hold the lock to insert a row that belongs to the trip:
@@ -27,13 +33,7 @@ export function lockTrip(
   transaction: DatabaseTransaction,
   id: string,
 ): Promise<TripRow | undefined> {
-  return transaction
-    .selectFrom('trips')
-    .selectAll()
-    .where('id', '=', id)
-    .forNoKeyUpdate()
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  return lockTripQuery.executeTakeFirst(transaction, { id });
 }
 
 /** Runs `change` in a transaction with the trip locked. Throws 404 unless `userId`, if given, owns it. */
@@ -51,6 +51,17 @@ export function changeTrip<Result>(
   });
 }
 
+type VersionUpdate = TripChanges & Pick<TripRow, 'id' | 'version'> & { event: TripEvent };
+
+const updateTripQuery = prepareQuery((db, { id, event, ...changes }: Placeholders<VersionUpdate>) =>
+  db
+    .updateTable('trips')
+    .set(changes)
+    .where('id', '=', id)
+    .where('version', '<', changes.version)
+    .returning(buildPublishColumn(event)),
+);
+
 async function writeNextVersion(
   transaction: DatabaseTransaction,
   previous: TripRow,
@@ -59,16 +70,14 @@ async function writeNextVersion(
   const version = previous.version + 1;
   // The lock keeps every other column as it was read.
   const trip = { ...previous, ...changes, version };
-  await transaction
-    .updateTable('trips')
-    .set({ ...changes, version })
-    .where('id', '=', previous.id)
-    .where('version', '=', previous.version)
-    .returning(buildPublishColumn(createTripEvent(previous, trip)))
-    .modifyEnd(PREPARED)
-    .executeTakeFirstOrThrow(
-      () => new Error(`trip ${trip.id} is not at version ${previous.version}`),
-    );
+  const event = createTripEvent(previous, trip);
+  const rows = await updateTripQuery.execute(transaction, {
+    ...changes,
+    id: trip.id,
+    version,
+    event,
+  });
+  assert(rows.length > 0, `trip ${trip.id} is not at version ${previous.version}`);
   return trip;
 }
 

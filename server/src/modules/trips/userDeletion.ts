@@ -1,7 +1,7 @@
 import type { DatabaseTransaction } from '../../db/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { cancelTripAsSystem } from './lifecycle.js';
-import { countTrips } from './queries.js';
+import { hasActiveTrip } from './queries.js';
 
 /**
  * Throws 409 while a trip is active, and cancels the scheduled trips without a fee. The caller
@@ -12,7 +12,7 @@ export async function prepareTripsForUserDeletion(
   userId: string,
   now: Date,
 ): Promise<void> {
-  if ((await countTrips(transaction, userId, 'active')) > 0) {
+  if (await hasActiveTrip(transaction, userId)) {
     throw new ProblemError(409, 'trip_active', 'the user has an active trip', {
       userMessage: 'Finish or cancel your current trip before you delete your account.',
     });

@@ -3,10 +3,12 @@ import assert from 'node:assert';
 import type { Database } from '../../db/database.js';
 import { findGuides } from '../guides/queries.js';
 import { findPlacesByIds } from '../places/queries.js';
+import { findTripTracking } from '../tracking/queries.js';
 import { findTripRow } from './queries.js';
 import { loadRelations } from './relations.js';
 import type { Trip } from './schemas.js';
 import { serializeTripFields } from './serialization.js';
+import { ASSIGNED_STATUSES } from './status.js';
 import type { TripRow } from './tables.js';
 
 /** Builds the explorer's view of some of their own trips. */
@@ -19,7 +21,11 @@ export async function loadTrips(
   const guideIds = trips
     .flatMap((trip) => [trip.guideId, trip.requestedGuideId])
     .filter((id) => id !== null);
-  const [relations, places, guides] = await Promise.all([
+  const assignedIds = trips
+    .filter((trip) => ASSIGNED_STATUSES.includes(trip.status))
+    .map((trip) => trip.id);
+  const [trackingByTripId, relations, places, guides] = await Promise.all([
+    findTripTracking(db, assignedIds),
     loadRelations(db, trips),
     findPlacesByIds(db, [...new Set(trips.map((trip) => trip.placeId))]),
     findGuides(db, { userId }, guideIds),
@@ -28,7 +34,7 @@ export async function loadTrips(
     const place = places.find(({ id }) => id === String(trip.placeId));
     assert(place, `place ${trip.placeId} of trip ${trip.id} does not exist`);
     return {
-      ...serializeTripFields(trip, relations, now),
+      ...serializeTripFields(trip, trackingByTripId.get(trip.id) ?? null, relations, now),
       place,
       guide: guides.find(({ id }) => id === trip.guideId) ?? null,
       requestedGuide: guides.find(({ id }) => id === trip.requestedGuideId) ?? null,

@@ -1,5 +1,5 @@
 import type { Database, DatabaseTransaction } from '../../db/database.js';
-import { PREPARED } from '../../db/preparedStatements.js';
+import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import { createNotFoundError } from '../../http/problem.js';
 import { isPaymentBlocked } from '../payments/charges.js';
 import type { User } from './schemas.js';
@@ -20,6 +20,10 @@ export async function readUser(db: Database, userId: string): Promise<User> {
   };
 }
 
+const lockUserQuery = prepareQuery((db, { userId }: Placeholders<{ userId: string }>) =>
+  db.selectFrom('users').selectAll().where('id', '=', userId).forNoKeyUpdate(),
+);
+
 /**
  * Serializes changes to an account. Take this lock before any trip's. It admits foreign key checks,
  * so that a transaction that holds a trip can still insert a charge without a deadlock.
@@ -28,13 +32,7 @@ export function lockUserIfPresent(
   transaction: DatabaseTransaction,
   userId: string,
 ): Promise<UserRow | undefined> {
-  return transaction
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .modifyEnd(PREPARED)
-    .executeTakeFirst();
+  return lockUserQuery.executeTakeFirst(transaction, { userId });
 }
 
 export async function lockUser(transaction: DatabaseTransaction, userId: string): Promise<UserRow> {

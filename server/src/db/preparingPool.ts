@@ -1,33 +1,15 @@
-import { type PostgresPool, type PostgresPoolClient, type RawBuilder, sql } from 'kysely';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
-const PREPARED_COMMENT = '/* prepared */';
 const RESULT_TYPE_CHANGED_SQLSTATE = '0A000';
-
-/**
- * Ends a frequent statement that each connection parses once, and whose plan PostgreSQL may reuse.
- * The statement must inline no varying value, because a connection keeps every distinct text.
- */
-export const PREPARED = sql.raw(PREPARED_COMMENT);
-
-/** Hides the length of `values` from PostgreSQL, which plans again for every short array. */
-export function createArrayParameter<Value>(
-  values: Value[],
-  elementType: 'bigint' | 'text' | 'uuid',
-): RawBuilder<Value[]> {
-  const arrayType = sql.raw(`${elementType}[]`);
-  return sql`(SELECT ${values}::${arrayType})::${arrayType}`;
-}
 
 const statementNamesByText = new Map<string, string>();
 
-function getStatementName(text: string): string | undefined {
-  if (!text.trimEnd().endsWith(PREPARED_COMMENT)) {
-    return undefined;
+/** Makes each connection prepare the statement `text` on its first use. */
+export function registerStatement(text: string): void {
+  if (!statementNamesByText.has(text)) {
+    statementNamesByText.set(text, `statement_${statementNamesByText.size}`);
   }
-  const name = statementNamesByText.get(text) ?? `statement_${statementNamesByText.size}`;
-  statementNamesByText.set(text, name);
-  return name;
 }
 
 function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
@@ -35,7 +17,7 @@ function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
 
   async function query(text: string, values: unknown[]): Promise<unknown> {
     try {
-      return await client.query({ name: getStatementName(text), text, values });
+      return await client.query({ name: statementNamesByText.get(text), text, values });
     } catch (error) {
       // After a migration changes the columns of a result, only a new connection recovers.
       hasStaleStatement ||= (error as pg.DatabaseError).code === RESULT_TYPE_CHANGED_SQLSTATE;
