@@ -13,8 +13,10 @@ import { createMigrator, migrateDatabase } from '../../src/db/migrate.js';
 import { insertCharge, isPaymentBlocked } from '../../src/modules/payments/charges.js';
 import type { ChargeStatus } from '../../src/modules/payments/tables.js';
 import { searchPlaces } from '../../src/modules/places/search.js';
+import type { TripStatus } from '../../src/modules/trips/status.js';
 import { findTrip } from '../../src/modules/trips/views.js';
 import { createFakeClock } from '../support/fakeClock.js';
+import { createGuideInput } from '../support/guideFixture.js';
 import { createPlaceFixture } from '../support/placeFixtures.js';
 import { createUserFixture } from '../support/userFixture.js';
 
@@ -34,15 +36,20 @@ const clock = createFakeClock();
 const user = await createUserFixture({ db, clock });
 const place = await createPlaceFixture(db, { name: 'Zapata Falls Trailhead' });
 
-async function insertChargedTrip(status: ChargeStatus) {
-  const tripId = randomUUID();
+async function insertTrip(guideId: string, status: TripStatus) {
+  const id = randomUUID();
+  await db
+    .insertInto('guides')
+    .values(createGuideInput({ id: guideId }))
+    .execute();
   await db
     .insertInto('trips')
     .values({
-      id: tripId,
-      clientId: tripId,
+      id,
+      clientId: id,
       userId: user.id,
-      status: 'completed',
+      guideId,
+      status,
       placeId: place.id,
       placeLat: place.lat,
       placeLon: place.lon,
@@ -51,14 +58,26 @@ async function insertChargedTrip(status: ChargeStatus) {
       createdAt: clock.now(),
     })
     .execute();
+  return id;
+}
+
+async function insertChargedTrip(guideId: string, status: ChargeStatus) {
+  const tripId = await insertTrip(guideId, 'completed');
   await insertCharge(db, { userId: user.id, tripId, kind: 'fare', amountCents: 1500 }, clock.now());
   await db.updateTable('charges').set({ status }).where('tripId', '=', tripId).execute();
   return tripId;
 }
 
-const paidTripId = await insertChargedTrip('succeeded');
-await insertChargedTrip('failed');
+const paidTripId = await insertChargedTrip('paid', 'succeeded');
+await insertChargedTrip('unpaid', 'failed');
+await insertTrip('driving', 'guide_en_route');
 await migrateDatabase(db);
+
+it('marks only the guide of an unfinished trip as on a trip', async () => {
+  const guides = await db.selectFrom('guides').select('id').where('isOnTrip', '=', true).execute();
+
+  expect(guides).toEqual([{ id: 'driving' }]);
+});
 
 it('keeps the payment of a paid trip', async () => {
   expect(await findTrip(db, paidTripId, clock.now())).toMatchObject({

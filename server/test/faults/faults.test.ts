@@ -89,6 +89,12 @@ it('leaves no offer pending', async () => {
   ).toEqual([]);
 });
 
+it('leaves no guide marked as on a trip', async () => {
+  expect(await db.selectFrom('guides').select('id').where('isOnTrip', '=', true).execute()).toEqual(
+    [],
+  );
+});
+
 it('settles every charge', async () => {
   expect(await listUnsettledCharges(db)).toEqual([]);
 });

@@ -1,7 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { SECOND_MS } from '../../src/clock.js';
-import { createGuideFixture } from '../support/guideFixture.js';
+import { waitForBlockedConnection } from '../support/databaseLocks.js';
+import { createGuideFixture, TRAILHEAD } from '../support/guideFixture.js';
 import { setUpTestApp } from '../support/testApp.js';
 import { createTripFixture } from '../support/tripFixture.js';
 import { createTrackingFixture, postPoints } from './trackingFixture.js';
@@ -230,4 +232,20 @@ describe("the guide's location and route", () => {
 
     expect(await trip.readLocationFrame()).toMatchObject({ distanceMi: 6.5 });
   });
+});
+
+it("stores a guide's point while their acceptance searches for a route", async () => {
+  const trip = await createTripFixture(app);
+  const blocker = await app.db.startTransaction().execute();
+  await sql`LOCK road_edges`.execute(blocker);
+  const acceptance = trip.advanceTo('accepted');
+  onTestFinished(async () => {
+    await blocker.rollback().execute();
+    await acceptance;
+  });
+  await waitForBlockedConnection(app.db);
+
+  await postPoints(app, { guideId: trip.guide.id, ...TRAILHEAD, at: app.clock.now() });
+
+  expect(await getGuidePosition(trip.guide.id)).toEqual(TRAILHEAD);
 });

@@ -1,7 +1,6 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import { type Coordinates, METERS_PER_MILE } from '../routing/distance.js';
-import { ASSIGNED_STATUSES } from '../trips/status.js';
 
 /** The radius of Guides Nearby, and the reach of a referral guide or a chosen guide. */
 export const NEARBY_RADIUS_MI = 50;
@@ -35,11 +34,5 @@ export function buildIsWithin(origin: Geography, radiusMi: number): RawBuilder<b
   const radiusM = radiusMi * METERS_PER_MILE;
   return sql`ST_DWithin(guides.location, ${origin}::geography, ${radiusM}, false)`;
 }
-
-/** Not EXISTS, for which the planner reads every assigned trip into a hash table. */
-export const isOnTrip = sql<boolean>`coalesce((
-  SELECT true FROM trips
-  WHERE trips.guide_id = guides.id AND trips.status IN (${sql.join(ASSIGNED_STATUSES.map(sql.lit))})
-), false)`;
 
 export const roundedRating = sql<number>`round(guides.rating::numeric, 2)`;

@@ -8,7 +8,6 @@ import {
   buildIsWithin,
   buildPublicDistanceMi,
   formatGeography,
-  isOnTrip,
   NEARBY_RADIUS_MI,
   roundedRating,
 } from './expressions.js';
@@ -51,9 +50,7 @@ function selectGuides(db: Database, viewer: Viewer): SelectQueryBuilder<Tables, 
     sql<'passed' | null>`CASE background_check WHEN 'passed' THEN 'passed' END`.as(
       'backgroundCheck',
     ),
-    sql<boolean>`background_check = 'passed' AND is_available AND NOT ${isOnTrip}`.as(
-      'isAvailable',
-    ),
+    sql<boolean>`background_check = 'passed' AND is_available AND NOT is_on_trip`.as('isAvailable'),
     sql<boolean>`EXISTS (
       SELECT FROM favorites WHERE user_id = ${viewer.userId} AND guide_id = guides.id
     )`.as('isFavorite'),

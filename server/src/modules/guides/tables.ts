@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 export const BACKGROUND_CHECK_RESULTS = ['pending', 'passed', 'failed'] as const;
 
@@ -16,6 +16,8 @@ interface GuideTable {
   referralCode: string;
   baseRateCents: number;
   isAvailable: boolean;
+  /** True from acceptance until the trip ends or the guide withdraws. A trigger on `trips` sets it. */
+  isOnTrip: GeneratedAlways<boolean>;
   /** The unrounded mean, or 0 without ratings. */
   rating: Generated<number>;
   ratingCount: Generated<number>;

@@ -5,7 +5,7 @@ import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from '
 import type { Database } from '../../db/database.js';
 import { type Placeholders, prepareQuery } from '../../db/preparedQuery.js';
 import type { Tables } from '../../db/tables.js';
-import { buildIsWithin, isOnTrip, NEARBY_RADIUS_MI } from '../guides/expressions.js';
+import { buildIsWithin, NEARBY_RADIUS_MI } from '../guides/expressions.js';
 import type { TripRow } from '../trips/tables.js';
 
 export const SEARCH_RADIUS_MI = 25;
@@ -60,7 +60,7 @@ function buildIneligibilityReason(
     WHEN ${activity} <> ALL (guides.activities) THEN 'activity_not_offered'
     WHEN ${buildIsPreferred(criteria)} AND NOT ${buildIsWithin(placeLocation, NEARBY_RADIUS_MI)}
       THEN 'too_far'
-    WHEN ${isOnTrip} THEN 'on_trip'
+    WHEN guides.is_on_trip THEN 'on_trip'
     WHEN guides.tier <= (SELECT tier FROM users WHERE id = ${userId}) THEN NULL
     WHEN ${maxRateCents}::integer IS NULL THEN 'higher_tier'
     WHEN guides.base_rate_cents > ${maxRateCents} THEN 'rate_above_maximum'

@@ -110,6 +110,8 @@ export async function transitionTrip(
   changes: TripChanges = {},
 ): Promise<TripRow> {
   const status = requireNextStatus(previous, action);
+  // A route search can be slow, so it precedes the write, whose trigger locks the guide's row.
+  await updateTracking(transaction, { ...previous, ...changes, status }, now);
   // Deadlines end with the status that set them.
   const trip = await writeNextVersion(transaction, previous, {
     nextDeadlineAt: null,
@@ -118,7 +120,6 @@ export async function transitionTrip(
     ...changes,
     status,
   });
-  await updateTracking(transaction, trip, now);
   await insertStatusMessage(transaction, previous, trip, now);
   if (previous.guideId && !ASSIGNED_STATUSES.includes(status)) {
     await retryMatchingNearGuide(transaction, previous.guideId, now);
