@@ -6,7 +6,7 @@ import { sampleImageRouter } from '../../dev/sample/routes.js';
 import testLogins from '../../dev/sample/testLogins.json' with { type: 'json' };
 import { DAY_MS } from '../../src/clock.js';
 import { LAND_TYPES, PLACE_KINDS } from '../../src/modules/places/tables.js';
-import { type Coordinates, METERS_PER_MILE } from '../../src/modules/routing/distance.js';
+import type { Coordinates } from '../../src/modules/routing/distance.js';
 import { findSnapPoints } from '../../src/modules/routing/queries.js';
 import { findRoute } from '../../src/modules/routing/service.js';
 import type { Trip } from '../../src/modules/trips/schemas.js';
