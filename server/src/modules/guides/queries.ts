@@ -146,11 +146,21 @@ export function findPartnerGuide(db: Database, id: string): Promise<PartnerGuide
   return db.selectFrom('guides').select(PARTNER_COLUMNS).where('id', '=', id).executeTakeFirst();
 }
 
-export function upsertGuide(
+export async function upsertGuide(
   db: Database,
   id: string,
   { rating, ratingCount, ...profile }: GuideInput,
 ): Promise<PartnerGuide> {
+  // ON CONFLICT locks the row's keys even when they stay the same, which blocks offers to the guide.
+  const updatedGuide = await db
+    .updateTable('guides')
+    .set(profile)
+    .where('id', '=', id)
+    .returning(PARTNER_COLUMNS)
+    .executeTakeFirst();
+  if (updatedGuide) {
+    return updatedGuide;
+  }
   return db
     .insertInto('guides')
     .values({ id, ...profile, rating, ratingCount })

@@ -5,7 +5,8 @@ import type { TrackingState } from './pointRules.js';
 import type { GuidePoint } from './schemas.js';
 import type { TripTrackingRow } from './tables.js';
 
-// Rows are locked in ID order, so that the batches of two instances cannot deadlock.
+// Rows are locked in ID order, so that the batches of two instances cannot deadlock. Tracking rows
+// and guides are written in separate transactions, because a trip's transition locks one of each.
 
 type TrackedTrip = Pick<
   TripTrackingRow,
